@@ -1,0 +1,34 @@
+import type { Generated } from 'kysely'
+import type { RecordingState, TranscriptState } from '@/types/entities'
+
+export interface RecordingTables {
+  recordings: {
+    id: number
+    uuid: string
+    note_id: number
+    asset_id: number
+    started_at: number
+    duration_ms: Generated<number>
+    state: RecordingState
+    failure_reason: string | null
+    language: string
+    transcript_state: Generated<TranscriptState>
+    transcript_failure_reason: string | null
+    /** JSON from which an unfinished transcription resumes. */
+    transcript_checkpoint: string | null
+  }
+  idea_labels: {
+    id: number
+    uuid: string
+    recording_id: number
+    page_id: number
+    audio_offset_ms: number
+    text: string
+  }
+  page_change_events: {
+    id: number
+    recording_id: number
+    page_id: number
+    audio_offset_ms: number
+  }
+}
