@@ -1,0 +1,23 @@
+import type { Runtime } from '@/runtime/Runtime'
+import { createUuid } from '@/utils/uuid'
+
+/** Appends a notebook to the list, and returns its id. */
+export async function createNotebook(
+  { database, services }: Runtime,
+  title: string
+): Promise<number> {
+  const id = database.allocateId('notebooks')
+  await database.commitBatch(
+    [
+      database.query.insertInto('notebooks').values({
+        id,
+        uuid: createUuid(),
+        title,
+        created_at: services.clock.getWallTimeMs(),
+        sort_order: id,
+      }),
+    ],
+    { mode: 'once', topics: ['notebooks'] }
+  )
+  return id
+}

@@ -1,0 +1,58 @@
+import type { i18n as I18n } from 'i18next'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import { classifyStorageFailure } from '@/database/classifyStorageFailure'
+import { CancellationError } from '@/utils/cancellation'
+
+export interface NoticeContent {
+  /** `info` disappears by itself; the others stay until they are dismissed. */
+  tone: 'info' | 'warning' | 'error'
+  /** Translated. */
+  message: string
+  /** A second, translated line, such as the cause or the next step. */
+  detail?: string
+  action?: { label: string; onPress: () => void }
+  /** Never displayed. */
+  cause?: unknown
+}
+
+export interface Notice extends NoticeContent {
+  id: number
+}
+
+/** Messages that appear above whichever screen is open. */
+export interface Notices {
+  store: StoreApi<{ notices: readonly Notice[] }>
+  /** Replaces a notice with the same `message`. */
+  showNotice: (content: NoticeContent) => void
+  dismissNotice: (id: number) => void
+  /** Shows "Storage full" if that is the cause, otherwise `message`. Ignores a cancellation. */
+  reportError: (error: unknown, message?: string) => void
+}
+
+export function createNotices(i18n: I18n): Notices {
+  const store = createStore<{ notices: readonly Notice[] }>(() => ({ notices: [] }))
+  let lastId = 0
+
+  function showNotice(content: NoticeContent): void {
+    const otherNotices = store
+      .getState()
+      .notices.filter((notice) => notice.message !== content.message)
+    store.setState({ notices: [...otherNotices, { ...content, id: ++lastId }] })
+  }
+
+  return {
+    store,
+    showNotice,
+    dismissNotice(id) {
+      store.setState(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) }))
+    },
+    reportError(cause, message = i18n.t('common.unexpectedError')) {
+      if (cause instanceof CancellationError) return
+      const text =
+        classifyStorageFailure(cause) === 'storageFull'
+          ? { message: i18n.t('common.storageFull'), detail: i18n.t('common.storageFullDetail') }
+          : { message }
+      showNotice({ tone: 'error', cause, ...text })
+    },
+  }
+}

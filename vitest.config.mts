@@ -1,0 +1,33 @@
+import { defineConfig } from 'vitest/config'
+import { moduleResolution } from './dev/moduleResolution.mts'
+
+export default defineConfig({
+  cacheDir: '.cache/vitest',
+  resolve: moduleResolution,
+  define: { __DEV__: 'false' },
+  test: {
+    include: ['{src,dev,test}/**/*.test.ts'],
+    exclude: ['test/corpus/**'],
+    setupFiles: ['test/support/loadCanvasKit.ts'],
+    // No module holds state, so test files can share one module graph.
+    isolate: false,
+    testTimeout: 60_000,
+    deps: {
+      optimizer: {
+        ssr: {
+          enabled: true,
+          // These publish modules that only a bundler can resolve.
+          include: [
+            '@shopify/react-native-skia',
+            'react-native-reanimated',
+            'react-native-worklets',
+          ],
+          rolldownOptions: {
+            resolve: { extensions: moduleResolution.extensions },
+            moduleTypes: { '.js': 'jsx' },
+          },
+        },
+      },
+    },
+  },
+})
