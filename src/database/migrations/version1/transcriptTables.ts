@@ -10,4 +10,5 @@ export const transcriptTables: readonly string[] = [
     segment_index INTEGER NOT NULL
   ) STRICT`,
   'CREATE INDEX transcript_words_by_segment ON transcript_words (recording_id, segment_index)',
+  'CREATE INDEX transcript_words_by_start ON transcript_words (recording_id, start_ms)',
 ]
