@@ -1,5 +1,8 @@
 import { buildWordInserts } from '@/features/transcripts/api/buildWordInserts'
-import { splitIntoSegments } from '@/features/transcripts/transcriber/splitIntoSegments'
+import {
+  assignSegmentIndexes,
+  splitIntoSegments,
+} from '@/features/transcripts/transcriber/splitIntoSegments'
 import type { TimedWord } from '@/features/transcripts/types'
 import type { Runtime } from '@/runtime/Runtime'
 
@@ -23,9 +26,7 @@ export async function createTestTranscript(
 ) {
   const items = typeof content === 'string' ? createTimedWords(content) : content
   const segments = items.every((item) => Array.isArray(item)) ? items : splitIntoSegments(items)
-  const words = segments.flatMap((segment, segmentIndex) =>
-    segment.map((word) => ({ ...word, segmentIndex }))
-  )
+  const words = assignSegmentIndexes(segments, 0)
   await database.commitBatch(
     [
       ...buildWordInserts(database, recordingId, words),

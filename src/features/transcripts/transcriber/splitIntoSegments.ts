@@ -1,5 +1,5 @@
 import { splitIntoGroups } from '@/utils/splitIntoGroups'
-import type { TimedWord } from '../types'
+import type { SegmentedWord, TimedWord } from '../types'
 import { isClauseEnd, isSentenceEnd } from '../utils/punctuation'
 
 const SEGMENT_PAUSE_MS = 1500
@@ -24,4 +24,13 @@ function isSegmentComplete(segment: readonly TimedWord[], nextWord: TimedWord): 
 /** Appending to `words` can change only the last segment. */
 export function splitIntoSegments(words: readonly TimedWord[]): TimedWord[][] {
   return splitIntoGroups(words, isSegmentComplete)
+}
+
+export function assignSegmentIndexes(
+  segments: readonly TimedWord[][],
+  firstSegmentIndex: number
+): SegmentedWord[] {
+  return segments.flatMap((segment, index) =>
+    segment.map((word) => ({ ...word, segmentIndex: firstSegmentIndex + index }))
+  )
 }
