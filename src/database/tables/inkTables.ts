@@ -15,6 +15,8 @@ export interface InkTables {
     duration_ms: number
     recording_id: number | null
     audio_offset_ms: number | null
+    /** Shared by the strokes of one idea within a recording. */
+    idea_index: number | null
     is_idea_start: 0 | 1
     z_order: number
     /** Bounds of the painted area, rounded outward to whole points. */

@@ -10,6 +10,7 @@ export const inkTables: readonly string[] = [
     duration_ms INTEGER NOT NULL,
     recording_id INTEGER REFERENCES recordings ON DELETE SET NULL,
     audio_offset_ms INTEGER,
+    idea_index INTEGER,
     is_idea_start INTEGER NOT NULL CHECK (is_idea_start IN (0, 1)),
     z_order INTEGER NOT NULL,
     min_x INTEGER NOT NULL,
