@@ -1,6 +1,7 @@
 import { throwIfAborted } from './cancellation'
 
-const SLICE_DURATION_MS = 4
+const SLICE_DURATION_MS = 8
+const STYLUS_DOWN_SLICE_DURATION_MS = 3
 
 /** `visible` tasks run first. `background` tasks also wait while the stylus is down. */
 export type TaskPriority = 'visible' | 'background'
@@ -39,13 +40,15 @@ export function createScheduler(): Scheduler {
   }
 
   function runSlice(): void {
-    const deadlineMs = performance.now() + SLICE_DURATION_MS
+    // A zero timeout can last until the next frame. Requested first, it elapses during this slice.
+    isSliceRequested = false
+    requestSlice()
+    const deadlineMs =
+      performance.now() + (isStylusDown ? STYLUS_DOWN_SLICE_DURATION_MS : SLICE_DURATION_MS)
     for (let queue = findRunnableQueue(); queue; queue = findRunnableQueue()) {
       if (queue[0]()) queue.shift()
       if (performance.now() >= deadlineMs) break
     }
-    isSliceRequested = false
-    requestSlice()
   }
 
   function runTask<Result>(
