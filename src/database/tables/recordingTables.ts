@@ -1,6 +1,9 @@
 import type { Generated } from 'kysely'
 import type { RecordingState, TranscriptState } from '@/types/entities'
 
+/** Why a recording ended early. `terminated`: the app's process ended during capture. */
+export type RecordingFailureReason = 'interrupted' | 'terminated' | 'storageFull' | 'writeFailed'
+
 export interface RecordingTables {
   recordings: {
     id: number
@@ -10,7 +13,9 @@ export interface RecordingTables {
     started_at: number
     duration_ms: Generated<number>
     state: RecordingState
-    failure_reason: string | null
+    failure_reason: RecordingFailureReason | null
+    /** 1 while the asset is the capture file, whose duration and seeks are estimates. */
+    needs_finalization: Generated<0 | 1>
     language: string
     transcript_state: Generated<TranscriptState>
     transcript_failure_reason: string | null

@@ -8,6 +8,7 @@ export const recordingTables: readonly string[] = [
     duration_ms INTEGER NOT NULL DEFAULT 0,
     state TEXT NOT NULL CHECK (state IN ('recording', 'paused', 'finished', 'failed')),
     failure_reason TEXT,
+    needs_finalization INTEGER NOT NULL DEFAULT 0 CHECK (needs_finalization IN (0, 1)),
     language TEXT NOT NULL,
     transcript_state TEXT NOT NULL DEFAULT 'pending'
       CHECK (transcript_state IN ('pending', 'running', 'done', 'failed', 'unavailable')),
@@ -15,6 +16,7 @@ export const recordingTables: readonly string[] = [
     transcript_checkpoint TEXT
   ) STRICT`,
   'CREATE INDEX recordings_by_note ON recordings (note_id)',
+  'CREATE INDEX recordings_to_finalize ON recordings (id) WHERE needs_finalization = 1',
   `CREATE TABLE idea_labels (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     uuid TEXT NOT NULL,

@@ -1,0 +1,144 @@
+import { createStore } from 'zustand/vanilla'
+import { getLock } from '@/features/lock/stores/lock'
+import { findRecording } from '@/features/recordings/api/listRecordings'
+import { getRecorder } from '@/features/recordings/stores/recorder'
+import type { Recording } from '@/features/recordings/types'
+import { getSettings } from '@/features/settings/stores/settings'
+import type { Runtime } from '@/runtime/Runtime'
+import type { AudioPosition } from '@/types/entities'
+import { clampNumber } from '@/utils/clampNumber'
+import { memoizeByScope } from '@/utils/memoizeByScope'
+import { createTransport, type StopCause } from './createTransport'
+
+export interface PlayerState {
+  noteId: number | null
+  /** The selected recording. */
+  recordingId: number | null
+  isPlaying: boolean
+  isReplayEnabled: boolean
+}
+
+const CLOSED_STATE: PlayerState = {
+  noteId: null,
+  recordingId: null,
+  isPlaying: false,
+  isReplayEnabled: false,
+}
+
+/** The app's one player. Its methods never reject: each failure becomes a notice. */
+export const getPlayer = memoizeByScope((runtime: Runtime) => {
+  const { notices, i18n } = runtime
+  const recorder = getRecorder(runtime)
+  const settings = getSettings(runtime)
+  const lock = getLock(runtime)
+  const store = createStore<PlayerState>(() => CLOSED_STATE)
+  const transport = createTransport(runtime, handleStop)
+  let durationMs = 0
+  /** A later request, or a pause, supersedes a request that is still loading its recording. */
+  let lastRequestId = 0
+
+  function canPlay(): boolean {
+    const { status } = recorder.store.getState()
+    return (status === 'idle' || status === 'paused') && !lock.store.getState().isLocked
+  }
+
+  function getDurationMs(recording: Recording): number {
+    const isOpen = recorder.store.getState().openRecording?.id === recording.id
+    return isOpen ? recorder.progressStore.getState().elapsedMs : recording.durationMs
+  }
+
+  function stopAt(positionMs: number, changes?: Partial<PlayerState>): Promise<void> {
+    lastRequestId++
+    const completion = transport.updateTarget({ filePath: null, positionMs })
+    store.setState({ ...changes, isPlaying: false })
+    recorder.resumeAfterPlayback()
+    return completion
+  }
+
+  function pausePlayback(): Promise<void> {
+    return stopAt(Math.min(transport.getPositionMs(), durationMs))
+  }
+
+  function handleStop(cause: StopCause): void {
+    void (cause === 'ended' ? stopAt(durationMs) : pausePlayback())
+  }
+
+  /** Reads the row for each request, since finalization changes the file and the duration. */
+  async function loadPosition(position: AudioPosition, shouldPlay: boolean): Promise<void> {
+    const requestId = ++lastRequestId
+    await recorder.waitForFinalization()
+    const recording = await findRecording(runtime, position.recordingId).catch((error) =>
+      notices.reportError(error, i18n.t('recording.errors.play'))
+    )
+    if (recording && shouldPlay && requestId === lastRequestId) await recorder.pauseForPlayback()
+    if (!recording || requestId !== lastRequestId) {
+      // The recorder must not stay paused for playback that does not start.
+      if (!store.getState().isPlaying) recorder.resumeAfterPlayback()
+      return
+    }
+    durationMs = getDurationMs(recording)
+    const positionMs = clampNumber(position.audioOffsetMs, 0, durationMs)
+    store.setState({ noteId: recording.noteId, recordingId: recording.id })
+    if (!shouldPlay || !canPlay() || positionMs >= durationMs) return stopAt(positionMs)
+    const rate = settings.store.getState().playbackRate
+    const completion = transport.updateTarget({ filePath: recording.filePath, positionMs, rate })
+    store.setState({ isPlaying: true })
+    await completion
+  }
+
+  /** Moves within the selected recording, synchronously. Playback goes on if it is running. */
+  function seekToOffset(offsetMs: number): Promise<void> {
+    if (offsetMs >= durationMs) return stopAt(durationMs)
+    return transport.updateTarget({ positionMs: Math.max(0, offsetMs) })
+  }
+
+  function pauseIfBlocked(): void {
+    if (store.getState().isPlaying && !canPlay()) void pausePlayback()
+  }
+
+  function closePlayer(): Promise<void> {
+    durationMs = 0
+    return stopAt(0, CLOSED_STATE)
+  }
+
+  lock.store.subscribe(pauseIfBlocked)
+  recorder.store.subscribe(({ status, openRecording }) => {
+    pauseIfBlocked()
+    // Replay would hide the ink that is being written.
+    const { noteId, isReplayEnabled } = store.getState()
+    if (isReplayEnabled && openRecording?.noteId === noteId && status !== 'paused') {
+      store.setState({ isReplayEnabled: false })
+    }
+  })
+  runtime.onDispose(() => void transport.updateTarget({ filePath: null }))
+
+  return {
+    store,
+    getPositionMs: transport.getPositionMs,
+    subscribeToPosition: transport.subscribeToPosition,
+    /** Selects the recording and moves to the position. Playback goes on if it is running. */
+    seekTo: (position: AudioPosition): Promise<void> =>
+      loadPosition(position, store.getState().isPlaying),
+    /** A recorder that is capturing pauses until playback stops. */
+    playFrom: (position: AudioPosition): Promise<void> => loadPosition(position, true),
+    /** Returns where Play starts: the current position, or 0 at the end of the recording. */
+    getResumePosition(): AudioPosition | null {
+      const { recordingId } = store.getState()
+      const positionMs = transport.getPositionMs()
+      if (recordingId === null) return null
+      return { recordingId, audioOffsetMs: positionMs < durationMs ? positionMs : 0 }
+    },
+    seekToOffset,
+    skipBy: (deltaMs: number): Promise<void> => seekToOffset(transport.getPositionMs() + deltaMs),
+    pausePlayback,
+    setPlaybackRate(playbackRate: number): Promise<void> {
+      settings.updateSettings({ playbackRate })
+      return transport.updateTarget({ rate: playbackRate })
+    },
+    setReplayEnabled(isReplayEnabled: boolean): void {
+      store.setState({ isReplayEnabled })
+    },
+    /** Releases the file and clears the selection. */
+    closePlayer,
+  }
+})

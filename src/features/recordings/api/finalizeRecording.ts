@@ -1,0 +1,83 @@
+import type { Selectable } from 'kysely'
+import { createAssetPath } from '@/database/filePaths'
+import type { Tables } from '@/database/tables/Tables'
+import type { Runtime } from '@/runtime/Runtime'
+import type { EndCause, RecordingFile } from '../types'
+import { discardEmptyRecording } from './discardEmptyRecording'
+import { updateRecording } from './updateRecording'
+
+type Outcome = Pick<Selectable<Tables['recordings']>, 'state' | 'failure_reason'>
+
+export const OUTCOMES_BY_END_CAUSE: Record<EndCause, Outcome> = {
+  stopped: { state: 'finished', failure_reason: null },
+  durationLimit: { state: 'finished', failure_reason: null },
+  interrupted: { state: 'finished', failure_reason: 'interrupted' },
+  stalled: { state: 'finished', failure_reason: 'interrupted' },
+  terminated: { state: 'finished', failure_reason: 'terminated' },
+  storageLow: { state: 'finished', failure_reason: 'storageFull' },
+  storageFull: { state: 'failed', failure_reason: 'storageFull' },
+  writeFailed: { state: 'failed', failure_reason: 'writeFailed' },
+}
+
+/** Points the rows at a finalized copy of the capture file. Resolves to false if it has no audio. */
+async function commitFinalizedFile(
+  { database, services: { audioEngine, fileStore } }: Runtime,
+  recording: RecordingFile,
+  outcome: Outcome
+): Promise<boolean> {
+  const outputPath = createAssetPath(audioEngine.format.finalExtension)
+  try {
+    const { durationMs } = await audioEngine.finalizeRecording(recording.filePath, outputPath)
+    if (durationMs === 0) return false
+    const byteSize = await fileStore.getByteSize(outputPath)
+    if (!byteSize) throw new Error(`outputPath ${outputPath} is missing or empty`)
+    await database.commitBatch(
+      [
+        database.query
+          .updateTable('assets')
+          .set({ file_path: outputPath, byte_size: byteSize })
+          .where('id', '=', recording.assetId),
+        database.query
+          .updateTable('recordings')
+          .set({ ...outcome, duration_ms: Math.round(durationMs), needs_finalization: 0 })
+          .where('id', '=', recording.id),
+      ],
+      { mode: 'once', topics: ['recordings', 'notes'] }
+    )
+    return true
+  } catch (error) {
+    await fileStore.deletePath(outputPath)
+    throw error
+  }
+}
+
+/**
+ * Closes a recording whose capture has ended, and resolves to whether it has audio. If the file
+ * cannot be finalized, the capture file stays as the playable asset, with `estimatedDurationMs`,
+ * and the next launch tries again.
+ */
+export async function finalizeRecording(
+  runtime: Runtime,
+  recording: RecordingFile,
+  outcome: Outcome,
+  estimatedDurationMs: number
+): Promise<boolean> {
+  const { database, services } = runtime
+  const captureByteSize = (await services.fileStore.getByteSize(recording.filePath)) ?? 0
+  let hasAudio: boolean
+  try {
+    hasAudio = captureByteSize > 0 && (await commitFinalizedFile(runtime, recording, outcome))
+  } catch {
+    const changes = { ...outcome, duration_ms: Math.round(estimatedDurationMs) }
+    updateRecording(runtime, recording, changes, [
+      database.query
+        .updateTable('assets')
+        .set({ byte_size: captureByteSize })
+        .where('id', '=', recording.assetId),
+    ])
+    return true
+  }
+  if (hasAudio) await services.fileStore.deletePath(recording.filePath)
+  else await discardEmptyRecording(runtime, recording)
+  return hasAudio
+}

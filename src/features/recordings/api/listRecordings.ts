@@ -1,0 +1,55 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { Runtime } from '@/runtime/Runtime'
+import { useRuntime } from '@/runtime/useRuntime'
+import type { Recording } from '../types'
+
+function selectRecordings(
+  { database }: Runtime,
+  column: 'recordings.id' | 'note_id' | 'needs_finalization',
+  value: number
+): Promise<Recording[]> {
+  return database.query
+    .selectFrom('recordings')
+    .innerJoin('assets', 'assets.id', 'recordings.asset_id')
+    .select([
+      'recordings.id',
+      'note_id as noteId',
+      'asset_id as assetId',
+      'file_path as filePath',
+      'started_at as startedAt',
+      'duration_ms as durationMs',
+      'state',
+      'failure_reason as failureReason',
+      'language',
+      'transcript_state as transcriptState',
+      'transcript_failure_reason as transcriptFailureReason',
+    ])
+    .where(column, '=', value)
+    .orderBy('recordings.id')
+    .execute()
+}
+
+/** Returns the note's recordings, oldest first, an open one included. */
+export function listRecordings(runtime: Runtime, noteId: number): Promise<Recording[]> {
+  return selectRecordings(runtime, 'note_id', noteId)
+}
+
+export function listUnfinalizedRecordings(runtime: Runtime): Promise<Recording[]> {
+  return selectRecordings(runtime, 'needs_finalization', 1)
+}
+
+export async function findRecording(
+  runtime: Runtime,
+  recordingId: number
+): Promise<Recording | null> {
+  const [recording] = await selectRecordings(runtime, 'recordings.id', recordingId)
+  return recording ?? null
+}
+
+export function useRecordings(noteId: number): UseQueryResult<Recording[]> {
+  const runtime = useRuntime()
+  return useQuery({
+    queryKey: ['recordings', 'list', noteId],
+    queryFn: () => listRecordings(runtime, noteId),
+  })
+}

@@ -1,0 +1,159 @@
+import { createStore } from 'zustand/vanilla'
+import type { Runtime } from '@/runtime/Runtime'
+import type { AudioPosition } from '@/types/entities'
+import { createEmitter } from '@/utils/createEmitter'
+import { createSerialQueue } from '@/utils/createSerialQueue'
+import { memoizeByScope } from '@/utils/memoizeByScope'
+import { waitForState } from '@/utils/waitForState'
+import { continueCapture } from '../api/continueCapture'
+import { finalizeRecording, OUTCOMES_BY_END_CAUSE } from '../api/finalizeRecording'
+import { startCapture } from '../api/startCapture'
+import { updateRecording } from '../api/updateRecording'
+import type { EndCause, RecordingFile } from '../types'
+import { showConsentReminder, showEndNotice } from '../utils/recordingNotices'
+import { getAudioQueue } from './audioQueue'
+import { createCaptureMonitor } from './createCaptureMonitor'
+
+/** The stored duration stands in for the file's if a recovered file cannot be finalized. */
+const DURATION_CHECKPOINT_INTERVAL_MS = 60_000
+
+export interface RecorderState {
+  /** `resuming` lasts until the engine reports a position past the pause. */
+  status: 'idle' | 'starting' | 'recording' | 'paused' | 'resuming' | 'stopping'
+  /** Null while `idle` or `starting`. */
+  openRecording: RecordingFile | null
+  /** The pause ends when playback stops, or at the next pen-down. */
+  isPausedForPlayback: boolean
+}
+
+/** The app's one recorder. Its methods never reject: each failure becomes a notice. */
+export const getRecorder = memoizeByScope((runtime: Runtime) => {
+  const { services, notices, i18n } = runtime
+  const store = createStore<RecorderState>(() => ({
+    status: 'idle',
+    openRecording: null,
+    isPausedForPlayback: false,
+  }))
+  const enqueueAudioCall = getAudioQueue(runtime)
+  // Finalizing hours of audio takes seconds, and must not delay the next recording.
+  const enqueueFinalization = createSerialQueue()
+  const penDowns = createEmitter()
+  const monitor = createCaptureMonitor(services, { onAdvance: handleAdvance, onEnd: endRecording })
+  let checkpointMs = 0
+
+  function hasStatus(...statuses: RecorderState['status'][]): boolean {
+    return statuses.includes(store.getState().status)
+  }
+
+  function saveState(state: 'recording' | 'paused', positionMs: number): void {
+    const { openRecording } = store.getState()
+    checkpointMs = Math.round(positionMs)
+    if (openRecording) updateRecording(runtime, openRecording, { state, duration_ms: checkpointMs })
+  }
+
+  function handleAdvance(positionMs: number): void {
+    if (hasStatus('resuming')) store.setState({ status: 'recording' })
+    else if (positionMs - checkpointMs < DURATION_CHECKPOINT_INTERVAL_MS) return
+    saveState('recording', positionMs)
+  }
+
+  function setOpenRecording(openRecording: RecordingFile | null): void {
+    checkpointMs = 0
+    if (openRecording) monitor.startMonitoring(openRecording.filePath)
+    store.setState({ status: openRecording ? 'recording' : 'idle', openRecording })
+  }
+
+  function endRecording(cause: EndCause): void {
+    const { openRecording } = store.getState()
+    if (!openRecording || hasStatus('stopping')) return
+    const durationMs = monitor.progressStore.getState().elapsedMs
+    monitor.stopMonitoring()
+    store.setState({ status: 'stopping', isPausedForPlayback: false })
+    void enqueueAudioCall(async () => {
+      let nextRecording: RecordingFile | null = null
+      try {
+        await services.audioEngine.stopRecording()
+        nextRecording = await continueCapture(runtime, openRecording, cause, durationMs)
+      } catch (error) {
+        notices.reportError(error)
+      }
+      enqueueFinalization(() =>
+        finalizeRecording(runtime, openRecording, OUTCOMES_BY_END_CAUSE[cause], durationMs)
+      ).catch((error) => notices.reportError(error, i18n.t('recording.errors.finalize')))
+      setOpenRecording(nextRecording)
+      showEndNotice(runtime, cause, { durationMs, isContinued: nextRecording !== null })
+    })
+  }
+
+  function pauseCapture(isPausedForPlayback: boolean): Promise<void> {
+    return enqueueAudioCall(async () => {
+      if (!hasStatus('recording', 'resuming')) return
+      const positionMs = await services.audioEngine.pauseRecording()
+      if (hasStatus('stopping')) return
+      monitor.pauseMonitoring(positionMs)
+      saveState('paused', positionMs)
+      store.setState({ status: 'paused', isPausedForPlayback })
+    }).catch(() => endRecording('interrupted'))
+  }
+
+  async function resumeRecording(): Promise<void> {
+    if (!hasStatus('paused')) return
+    store.setState({ status: 'resuming', isPausedForPlayback: false })
+    await enqueueAudioCall(async () => {
+      await services.audioEngine.resumeRecording()
+      if (hasStatus('resuming')) monitor.resumeMonitoring()
+    }).catch(() => endRecording('stalled'))
+  }
+
+  function resumeAfterPlayback(): void {
+    if (store.getState().isPausedForPlayback) void resumeRecording()
+  }
+
+  /** Resolves once no ended recording is still having its file replaced. */
+  function waitForFinalization(): Promise<void> {
+    return waitForState(store, ({ status }) => status !== 'stopping').then(() =>
+      enqueueFinalization(() => Promise.resolve())
+    )
+  }
+
+  runtime.onDispose(() => {
+    monitor.stopMonitoring()
+    if (hasStatus('idle')) return
+    enqueueAudioCall(() => services.audioEngine.stopRecording()).catch(notices.reportError)
+  })
+
+  return {
+    store,
+    /** Changes about ten times a second while capturing. */
+    progressStore: monitor.progressStore,
+    async startRecording(noteId: number): Promise<void> {
+      if (!hasStatus('idle')) return
+      store.setState({ status: 'starting' })
+      await enqueueAudioCall(async () => setOpenRecording(await startCapture(runtime, noteId)))
+      if (hasStatus('recording')) showConsentReminder(runtime)
+    },
+    pauseRecording: (): Promise<void> => pauseCapture(false),
+    /** Leaves a pause that the user made as it is, so that it does not end by itself. */
+    pauseForPlayback: (): Promise<void> => pauseCapture(true),
+    resumeRecording,
+    resumeAfterPlayback,
+    /** Resolves once the microphone is released and the recording is finalized. */
+    async stopRecording(): Promise<void> {
+      await waitForState(store, () => !hasStatus('starting', 'stopping'))
+      endRecording('stopped')
+      await waitForFinalization()
+    },
+    waitForFinalization,
+    /** Returns null unless the open recording belongs to `noteId`. While paused, the offset is that of the pause. */
+    getAudioPosition(noteId: number, monotonicTimeMs: number): AudioPosition | null {
+      const { openRecording } = store.getState()
+      if (openRecording?.noteId !== noteId || hasStatus('stopping')) return null
+      return { recordingId: openRecording.id, audioOffsetMs: monitor.getOffsetMs(monotonicTimeMs) }
+    },
+    notifyPenDown(): void {
+      resumeAfterPlayback()
+      penDowns.emitEvent()
+    },
+    subscribeToPenDown: penDowns.addListener,
+  }
+})

@@ -1,0 +1,37 @@
+import type { RecordingFailureReason } from '@/database/tables/recordingTables'
+import type { FilePath } from '@/services/FileStore'
+import type { RecordingState, TranscriptState } from '@/types/entities'
+
+/** The ids and the file of a recording. */
+export interface RecordingFile {
+  id: number
+  noteId: number
+  assetId: number
+  filePath: FilePath
+}
+
+export interface Recording extends RecordingFile {
+  startedAt: number
+  /** While the recording is open, its position at the latest pause. */
+  durationMs: number
+  state: RecordingState
+  failureReason: RecordingFailureReason | null
+  language: string
+  transcriptState: TranscriptState
+  transcriptFailureReason: string | null
+}
+
+export type EndCause =
+  /** The user's own Stop. */
+  | 'stopped'
+  | 'durationLimit'
+  /** A call or another app took the microphone. */
+  | 'interrupted'
+  /** The recorder stopped advancing without reporting why. */
+  | 'stalled'
+  /** The app's process ended during capture. */
+  | 'terminated'
+  /** Capture ended before free space ran out, so no write failed. */
+  | 'storageLow'
+  | 'storageFull'
+  | 'writeFailed'
