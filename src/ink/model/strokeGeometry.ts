@@ -8,7 +8,7 @@ export type StrokeGeometry = Pick<Stroke, keyof Bounds | 'durationMs' | 'points'
 
 /** No paint may lie farther than this from the centre line, at any pressure. */
 export function getMaxStrokeRadius({ tool, width }: StrokeStyle): number {
-  return tool === 'pen' ? width : width / 2
+  return width * (tool === 'pen' ? 0.775 : 0.5)
 }
 
 /** Returns the fields of a `Stroke` that follow from its samples. */
