@@ -30,3 +30,7 @@ export const getPageList = memoizeByScope((_session: NoteSession) => {
     },
   }
 })
+
+export function findPageIndex(pages: readonly Page[], pageId: number): number {
+  return pages.findIndex((page) => page.id === pageId)
+}

@@ -1,0 +1,54 @@
+import { DEFAULT_PAGE_SIZE } from '@/features/notes/api/createNote'
+import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import type { Page, PageBackground } from '@/types/entities'
+import type { Size } from '@/types/geometry'
+import { buildPageMove } from '../api/pageStatements'
+import { findPageIndex, getPageList } from '../stores/pageList'
+import { splicePages } from './splicePages'
+
+type PaperBackground = Exclude<PageBackground, 'pdf'>
+
+function createPaperPage(session: NoteSession, background: PaperBackground, size: Size): Page {
+  const id = session.runtime.database.allocateId('pages')
+  return { id, noteId: session.noteId, background, ...size, marginWidth: 0, pdf: null }
+}
+
+/** Inserts a page after `previousPageId`, with the same writable size, so the zoom still fits. */
+export function addPage(
+  session: NoteSession,
+  background: PaperBackground,
+  previousPageId = getPageList(session).store.getState().currentPageId
+): void {
+  const { pages } = getPageList(session).store.getState()
+  const previousIndex = findPageIndex(pages, previousPageId)
+  const { width, marginWidth, height } = pages[previousIndex]
+  const page = createPaperPage(session, background, { width: width + marginWidth, height })
+  splicePages(session, { index: previousIndex + 1, removedPages: [], insertedPages: [page] })
+}
+
+/** A note always has a page, so an empty one replaces the only page. */
+export function deletePage(session: NoteSession, index: number): void {
+  const { pages } = getPageList(session).store.getState()
+  splicePages(session, {
+    index,
+    removedPages: [pages[index]],
+    insertedPages: pages.length === 1 ? [createPaperPage(session, 'grid', DEFAULT_PAGE_SIZE)] : [],
+  })
+}
+
+export function movePage(session: NoteSession, fromIndex: number, toIndex: number): void {
+  if (fromIndex === toIndex) return
+  const { store } = getPageList(session)
+
+  function applyMove(sourceIndex: number, targetIndex: number): void {
+    session.saveEdit([buildPageMove(session.noteId, sourceIndex, targetIndex)], ['search'])
+    const pages = [...store.getState().pages]
+    pages.splice(targetIndex, 0, ...pages.splice(sourceIndex, 1))
+    store.setState({ pages })
+  }
+
+  session.history.executeCommand({
+    applyEdit: () => applyMove(fromIndex, toIndex),
+    revertEdit: () => applyMove(toIndex, fromIndex),
+  })
+}
