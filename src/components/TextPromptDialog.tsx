@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StorageFullError } from '@/services/StorageFullError'
+import { normalizeTitle } from '@/utils/normalizeTitle'
 import { Button } from './Button'
 import { Dialog } from './Dialog'
 import { TextField } from './TextField'
@@ -37,7 +38,7 @@ export function TextPromptDialog({
   const [value, setValue] = useState(initialValue)
   const [errorMessage, setErrorMessage] = useState<string>()
   const [isSubmitting, setIsSubmitting] = useState(false)
-  const canSubmit = !isSubmitting && (allowsEmptyValue || value.trim() !== '')
+  const canSubmit = !isSubmitting && (allowsEmptyValue || normalizeTitle(value) !== '')
 
   async function submitValue(): Promise<void> {
     if (!canSubmit) return

@@ -16,6 +16,9 @@ export interface Note {
   modifiedAt: number
   /** Null selects the default from the settings. */
   recordingBarHidden: boolean | null
+  /** Null lets the Editor decide. */
+  isPageListCollapsed: boolean | null
+  isTranscriptCollapsed: boolean | null
   pageListWidth: number
   transcriptWidth: number
   lastPageIndex: number

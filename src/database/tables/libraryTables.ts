@@ -22,11 +22,32 @@ export interface LibraryTables {
     uuid: string
     notebook_id: number
     title: string
+    /** Orders titles for `library_state.title_rank_locale`. Null until the title has been ranked. */
+    title_rank: number | null
     created_at: number
     modified_at: number
     recording_bar_hidden: 0 | 1 | null
+    page_list_collapsed: 0 | 1 | null
+    transcript_collapsed: 0 | 1 | null
     page_list_width: Generated<number>
     transcript_width: Generated<number>
     last_page_index: Generated<number>
+  }
+  /** Has exactly one row. */
+  library_state: {
+    title_rank_locale: string | null
+    /** Deletions whose words can still be in the search index. */
+    unpurged_deletion_count: number
+  }
+  /** Exactly one of the four references is set. `id` is omitted, since it does not fit a number. */
+  search_entries: {
+    note_id: number | null
+    label_id: number | null
+    page_id: number | null
+    recording_id: number | null
+    segment_index: number | null
+    /** The last tokens of a transcript segment. */
+    overlap_tokens: string | null
+    tokens: string
   }
 }

@@ -1,5 +1,11 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Runtime } from '@/runtime/Runtime'
+import { useRuntime } from '@/runtime/useRuntime'
 import type { Note } from '@/types/entities'
+
+function decodeFlag(flag: 0 | 1 | null): boolean | null {
+  return flag === null ? null : flag === 1
+}
 
 /** Rejects if the note does not exist. */
 export async function getNote({ database }: Runtime, noteId: number): Promise<Note> {
@@ -14,9 +20,16 @@ export async function getNote({ database }: Runtime, noteId: number): Promise<No
     title: row.title,
     createdAt: row.created_at,
     modifiedAt: row.modified_at,
-    recordingBarHidden: row.recording_bar_hidden === null ? null : row.recording_bar_hidden === 1,
+    recordingBarHidden: decodeFlag(row.recording_bar_hidden),
+    isPageListCollapsed: decodeFlag(row.page_list_collapsed),
+    isTranscriptCollapsed: decodeFlag(row.transcript_collapsed),
     pageListWidth: row.page_list_width,
     transcriptWidth: row.transcript_width,
     lastPageIndex: row.last_page_index,
   }
+}
+
+export function useNote(noteId: number): UseQueryResult<Note> {
+  const runtime = useRuntime()
+  return useQuery({ queryKey: ['note', noteId], queryFn: () => getNote(runtime, noteId) })
 }
