@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     include: ['{src,dev,test}/**/*.test.ts'],
     exclude: ['test/corpus/**'],
-    setupFiles: ['test/support/loadCanvasKit.ts'],
+    setupFiles: ['test/support/loadCanvasKit.ts', 'test/support/installAnimationFrames.ts'],
     // No module holds state, so test files can share one module graph.
     isolate: false,
     testTimeout: 60_000,

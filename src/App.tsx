@@ -1,13 +1,19 @@
 import { useEffect, type ReactElement } from 'react'
 import { I18nextProvider } from 'react-i18next'
+import { StatusBar, useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
+import { LaunchErrorScreen } from '@/screens/LaunchErrorScreen'
+import { AppShell } from '@/screens/shell/AppShell'
 import type { Services } from '@/services/Services'
+import { useTheme } from '@/theme/useTheme'
 import { getLauncher } from '@/workflows/launcher'
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { i18n, store } = getLauncher(services)
+  const { colors } = useTheme()
+  const isDark = useColorScheme() === 'dark'
+  const { i18n, store, retryLaunch } = getLauncher(services)
   const launch = useStore(store)
 
   useEffect(() => {
@@ -16,8 +22,14 @@ export function App({ services }: { services: Services }): ReactElement {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <I18nextProvider i18n={i18n} />
+      <SafeAreaProvider style={{ backgroundColor: colors.surface }}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <I18nextProvider i18n={i18n}>
+          {launch.status === 'ready' && <AppShell runtime={launch.runtime} />}
+          {launch.status === 'failed' && (
+            <LaunchErrorScreen error={launch.error} onRetry={retryLaunch} />
+          )}
+        </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   )

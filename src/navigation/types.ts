@@ -14,6 +14,7 @@ export type RootStackParamList = {
   Editor: EditorParams
   Search: undefined
   Settings: undefined
+  Licenses: undefined
 }
 
 export type ScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<

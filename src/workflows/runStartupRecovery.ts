@@ -1,4 +1,5 @@
 import { deleteOrphanedFiles, deleteUnreferencedAssets } from '@/database/assets'
+import { recoverInterruptedRecordings } from '@/features/recordings/api/recoverInterruptedRecordings'
 import type { Runtime } from '@/runtime/Runtime'
 import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
 
@@ -12,6 +13,7 @@ export async function runStartupRecovery(runtime: Runtime): Promise<void> {
   const steps = [
     // First, since it can free the space that the other steps need.
     () => fileStore.deletePath(TEMPORARY_DIRECTORY),
+    () => recoverInterruptedRecordings(runtime),
     () => deleteUnreferencedAssets(database, fileStore),
     () => deleteOrphanedFiles(database, fileStore),
   ]

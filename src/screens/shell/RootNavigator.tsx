@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+import type { RootStackParamList } from '@/navigation/types'
+import { useTheme } from '@/theme/useTheme'
+import { LicensesScreen } from '../LicensesScreen'
+import { SettingsScreen } from '../SettingsScreen'
+import { CrashBoundary } from './CrashBoundary'
+import { ProtectedContent } from './ProtectedContent'
+
+const Stack = createNativeStackNavigator<RootStackParamList>()
+
+export function RootNavigator(): ReactElement {
+  const { colors } = useTheme()
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }}
+        screenLayout={({ route, navigation, children }) => (
+          <ProtectedContent>
+            <CrashBoundary
+              onExit={route.name === 'Library' ? undefined : () => navigation.popToTop()}
+            >
+              {children}
+            </CrashBoundary>
+          </ProtectedContent>
+        )}
+      >
+        {/* The back swipe would take a finger stroke or a horizontal pan. */}
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
