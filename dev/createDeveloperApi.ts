@@ -1,0 +1,34 @@
+import type { Runtime } from '@/runtime/Runtime'
+import type { AppState } from '@/services/AppLifecycle'
+import type { SqlRow, SqlValue } from '@/services/SqlDatabase'
+import type { DeviceConditions, SimulatedDevice } from './device/createSimulatedDevice'
+
+/** `window.inkcueDev`: defined once the app has launched. */
+export interface DeveloperApi {
+  runtime: Runtime
+  /** Runs after the writes that are already queued have been attempted. */
+  queryDatabase(sql: string, parameters?: SqlValue[]): Promise<SqlRow[]>
+  setAppState(state: AppState): void
+  setConditions(conditions: Partial<DeviceConditions>): void
+  /** Interrupts the recorder and the player, as an incoming call does. */
+  interruptAudio(): void
+}
+
+declare global {
+  interface Window {
+    inkcueDev: DeveloperApi
+  }
+}
+
+export function createDeveloperApi(runtime: Runtime, device: SimulatedDevice): DeveloperApi {
+  return {
+    runtime,
+    async queryDatabase(sql, parameters = []) {
+      await runtime.database.flushWrites()
+      return runtime.services.sqlDatabase.executeStatement({ sql, parameters })
+    },
+    setAppState: device.setAppState,
+    setConditions: (conditions) => device.conditions.setState(conditions),
+    interruptAudio: () => device.audioInterruptions.emitEvent(),
+  }
+}
