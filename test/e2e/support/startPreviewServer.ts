@@ -1,0 +1,27 @@
+import { mkdir, mkdtemp, rm } from 'node:fs/promises'
+import path from 'node:path'
+
+/** Builds the preview into its own directory and serves it on a free port, so runs never collide. */
+export async function startPreviewServer({ isMinified = true } = {}) {
+  const { build, preview } = await import('vite')
+  await mkdir('.cache', { recursive: true })
+  const outputDirectory = await mkdtemp(path.resolve('.cache/preview-'))
+  const deleteOutput = () => rm(outputDirectory, { recursive: true })
+  const config = {
+    configFile: path.resolve('dev/vite.config.mts'),
+    logLevel: 'error' as const,
+    build: { outDir: outputDirectory, minify: isMinified },
+    preview: { port: 0 },
+  }
+  try {
+    await build(config)
+    const server = await preview(config)
+    return {
+      url: server.resolvedUrls.local[0],
+      stopServer: () => server.close().finally(deleteOutput),
+    }
+  } catch (error) {
+    await deleteOutput()
+    throw error
+  }
+}
