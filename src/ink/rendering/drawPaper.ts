@@ -1,0 +1,44 @@
+import { PointMode, Skia, type SkCanvas } from '@shopify/react-native-skia'
+import { lightPalette } from '@/theme/palettes'
+import type { Page } from '@/types/entities'
+import type { Bounds, Point } from '@/types/geometry'
+import { clampNumber } from '@/utils/clampNumber'
+import { convertToRectangle, drawWithPaint } from './skiaResources'
+
+const GRID_SPACING = 20
+
+/** Lines are one pixel wide at any scale, so they are lighter where they are closer together. */
+const FULL_OPACITY_SCALE = 2
+const MIN_LINE_OPACITY = 0.3
+
+/** The writable area of `page`, in page coordinates. */
+export function getPageBounds(page: Page): Bounds {
+  return { minX: 0, minY: 0, maxX: page.width + page.marginWidth, maxY: page.height }
+}
+
+function listGridLineEndpoints({ maxX, maxY }: Bounds): Point[] {
+  const endpoints: Point[] = []
+  for (let x = GRID_SPACING; x < maxX; x += GRID_SPACING)
+    endpoints.push({ x, y: 0 }, { x, y: maxY })
+  for (let y = GRID_SPACING; y < maxY; y += GRID_SPACING)
+    endpoints.push({ x: 0, y }, { x: maxX, y })
+  return endpoints
+}
+
+/** Draws the white page with its grid, or the line between an imported page and its margin. */
+export function drawPaper(canvas: SkCanvas, page: Page, scale: number): void {
+  const bounds = getPageBounds(page)
+  drawWithPaint((paint) => {
+    paint.setAntiAlias(false)
+    paint.setColor(Skia.Color(lightPalette.page))
+    canvas.drawRect(convertToRectangle(bounds), paint)
+    paint.setColor(Skia.Color(lightPalette.border))
+    if (page.background === 'grid') {
+      paint.setAlphaf(clampNumber(scale / FULL_OPACITY_SCALE, MIN_LINE_OPACITY, 1))
+      canvas.drawPoints(PointMode.Lines, listGridLineEndpoints(bounds), paint)
+    } else if (page.marginWidth > 0) {
+      const x = page.width + 1 / scale
+      canvas.drawLine(x, 0, x, page.height, paint)
+    }
+  })
+}
