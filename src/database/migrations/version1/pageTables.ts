@@ -16,4 +16,5 @@ export const pageTables: readonly string[] = [
   ) STRICT`,
   'CREATE INDEX pages_by_note ON pages (note_id, page_index)',
   'CREATE INDEX pages_by_pdf_asset ON pages (pdf_asset_id) WHERE pdf_asset_id IS NOT NULL',
+  'CREATE INDEX pages_to_index ON pages (id) WHERE pdf_asset_id IS NOT NULL AND pdf_text IS NULL',
 ]

@@ -1,13 +1,17 @@
 import type { Runtime } from '@/runtime/Runtime'
 import type { Page } from '@/types/entities'
 
-/** Returns the note's pages in order. */
-export async function listPages({ database }: Runtime, noteId: number): Promise<Page[]> {
+async function selectPages(
+  { database }: Runtime,
+  noteIds: readonly number[],
+  { isFirstOnly }: { isFirstOnly: boolean }
+): Promise<Page[]> {
   const rows = await database.query
     .selectFrom('pages')
     .leftJoin('assets', 'assets.id', 'pages.pdf_asset_id')
     .select([
       'pages.id',
+      'note_id',
       'background',
       'width',
       'height',
@@ -16,12 +20,13 @@ export async function listPages({ database }: Runtime, noteId: number): Promise<
       'pdf_page_number',
       'file_path',
     ])
-    .where('note_id', '=', noteId)
+    .where('note_id', 'in', noteIds)
+    .$if(isFirstOnly, (query) => query.where('page_index', '=', 0))
     .orderBy('page_index')
     .execute()
   return rows.map((row) => ({
     id: row.id,
-    noteId,
+    noteId: row.note_id,
     background: row.background,
     width: row.width,
     height: row.height,
@@ -31,4 +36,13 @@ export async function listPages({ database }: Runtime, noteId: number): Promise<
         ? { assetId: row.pdf_asset_id, filePath: row.file_path, pageNumber: row.pdf_page_number }
         : null,
   }))
+}
+
+/** Returns the note's pages in order. */
+export function listPages(runtime: Runtime, noteId: number): Promise<Page[]> {
+  return selectPages(runtime, [noteId], { isFirstOnly: false })
+}
+
+export function listFirstPages(runtime: Runtime, noteIds: readonly number[]): Promise<Page[]> {
+  return selectPages(runtime, noteIds, { isFirstOnly: true })
 }
