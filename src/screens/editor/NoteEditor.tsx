@@ -1,0 +1,62 @@
+import { useMemo, useState, type ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { PressGuardContext } from '@/components/PressGuardContext'
+import type { AudioPosition } from '@/types/entities'
+import { EditorPanels } from './panels/EditorPanels'
+import { usePanels } from './panels/usePanels'
+import { EditorToolbar } from './toolbar/EditorToolbar'
+import { getToolbarLayout, SINGLE_ROW_TOOLBAR_HEIGHT } from './toolbar/getToolbarLayout'
+import { useHasRecordingBar } from './toolbar/useHasRecordingBar'
+
+interface NoteEditorProps {
+  audioPosition?: AudioPosition
+  onBack: () => void
+}
+
+/** The canvas fills the screen. The toolbar and the panels float above it. */
+export function NoteEditor({ audioPosition, onBack }: NoteEditorProps): ReactElement {
+  const safeArea = useSafeAreaInsets()
+  const editorWidth = useWindowDimensions().width - safeArea.left - safeArea.right
+  const toolbarLayout = getToolbarLayout(editorWidth, useHasRecordingBar())
+  const [toolbarHeight, setToolbarHeight] = useState(SINGLE_ROW_TOOLBAR_HEIGHT)
+  const panels = usePanels(editorWidth)
+  const onSeek = (): void => void audioPosition
+
+  const canvasInsets = useMemo(
+    () => ({
+      top: safeArea.top + toolbarHeight,
+      left: safeArea.left + panels.leftInset,
+      right: safeArea.right + panels.rightInset,
+      bottom: safeArea.bottom,
+    }),
+    [safeArea, toolbarHeight, panels.leftInset, panels.rightInset]
+  )
+
+  return (
+    <PressGuardContext value={null}>
+      <View style={[styles.controls, canvasInsets]}>
+        <View />
+        <View />
+      </View>
+      <View style={[styles.controls, safeArea]}>
+        <View
+          style={styles.toolbar}
+          // A hidden screen reports height 0.
+          onLayout={({ nativeEvent }) =>
+            setToolbarHeight(nativeEvent.layout.height || toolbarHeight)
+          }
+        >
+          <EditorToolbar layout={toolbarLayout} panels={panels} onBack={onBack} />
+        </View>
+        <EditorPanels panels={panels} hasTitle={!toolbarLayout.hasTitle} onSeek={onSeek} />
+      </View>
+      <View />
+    </PressGuardContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', pointerEvents: 'box-none' },
+  toolbar: { pointerEvents: 'box-none' },
+})

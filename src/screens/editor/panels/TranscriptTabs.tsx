@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Touchable } from '@/components/Touchable'
+import { Typography } from '@/components/Typography'
+import { createThemedStyles } from '@/theme/createThemedStyles'
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
+import type { AudioPosition } from '@/types/entities'
+import { PanelHeader } from './PanelHeader'
+import type { Panel } from './usePanels'
+
+const TABS = ['transcript', 'ideas'] as const
+
+interface TranscriptTabsProps {
+  panel: Panel
+  onSeek: (position: AudioPosition) => void
+}
+
+export function TranscriptTabs({ panel, onSeek }: TranscriptTabsProps): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('transcript')
+  const [exportedRecordingId, setExportedRecordingId] = useState<number | null>(null)
+  return (
+    <>
+      <PanelHeader panel={panel}>
+        <View role="tablist" style={styles.tabList}>
+          {TABS.map((tab) => (
+            <Touchable
+              key={tab}
+              role="tab"
+              aria-selected={tab === selectedTab}
+              style={styles.tab}
+              onPress={() => setSelectedTab(tab)}
+            >
+              <Typography
+                variant="bodyStrong"
+                color={tab === selectedTab ? 'actionText' : 'textSecondary'}
+                numberOfLines={1}
+              >
+                {t(`editor.panels.${tab}Tab`)}
+              </Typography>
+              {tab === selectedTab && <View style={styles.indicator} />}
+            </Touchable>
+          ))}
+        </View>
+      </PanelHeader>
+      {selectedTab === 'transcript' ? <View /> : <View />}
+      {exportedRecordingId !== null && <View />}
+    </>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tabList: { flex: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.sm,
+  },
+  indicator: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    bottom: -1,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.actionText,
+  },
+}))

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from '@/components/Divider'
+import { FloatingCard } from '@/components/FloatingCard'
+import { IconButton } from '@/components/IconButton'
+import { useLongOperation } from '@/components/useLongOperation'
+import { NoteTitle } from '../NoteTitle'
+import type { Panels } from '../panels/usePanels'
+import type { FoldableItem, ToolbarLayout } from './getToolbarLayout'
+import { MoreMenu } from './MoreMenu'
+import { toolbarStyles } from './toolbarStyles'
+import { useToolbarActions } from './useToolbarActions'
+
+interface EditorToolbarProps {
+  layout: ToolbarLayout
+  panels: Panels
+  onBack: () => void
+}
+
+export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): ReactElement {
+  const { t } = useTranslation()
+  const { foldedItems, hasTitle, recordingBarPosition, recordingBarWidth } = layout
+  const { runOperation, progressDialog } = useLongOperation()
+  const actions = useToolbarActions(panels, runOperation)
+  const isVisible = (item: FoldableItem): boolean => !foldedItems.includes(item)
+
+  function renderButton(item: FoldableItem): ReactElement | null {
+    return isVisible(item) ? <IconButton {...actions[item]} /> : null
+  }
+
+  return (
+    <FloatingCard testID="editor-toolbar" style={toolbarStyles.card}>
+      <View style={recordingBarPosition !== 'ownRow' && styles.row}>
+        <View role="toolbar" aria-label={t('editor.toolbar')} style={[styles.row, styles.tools]}>
+          <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
+          {renderButton(panels.leftPanelName)}
+          {hasTitle ? <NoteTitle /> : <View style={styles.spacer} />}
+          <Divider isVertical />
+          <View />
+          <View />
+          <Divider isVertical />
+          {!hasTitle && <View style={styles.spacer} />}
+          {renderButton('insertPicture')}
+          {renderButton('importDocument')}
+          <IconButton {...actions.undo} />
+          {renderButton('redo')}
+          {renderButton(panels.rightPanelName)}
+          <MoreMenu
+            foldedActions={foldedItems.map((item) => actions[item])}
+            runOperation={runOperation}
+          />
+        </View>
+        {recordingBarPosition && (
+          <>
+            <Divider isVertical={recordingBarPosition === 'sharedRow'} />
+            <View style={{ width: recordingBarWidth }}>
+              <View />
+            </View>
+          </>
+        )}
+      </View>
+      {recordingBarPosition && <View />}
+      {progressDialog}
+    </FloatingCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  tools: { flexGrow: 1, flexShrink: 1 },
+  spacer: { flex: 1 },
+})

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Divider } from '@/components/Divider'
+import { IconButton } from '@/components/IconButton'
+import { MenuItem } from '@/components/MenuItem'
+import { PopoverMenu } from '@/components/PopoverMenu'
+import { SwitchRow } from '@/components/SwitchRow'
+import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
+import { hasWritingMargin } from '@/features/documents/utils/writingMargin'
+import { RenameNoteDialog } from '@/features/notes/components/RenameNoteDialog'
+import { getNoteLayout } from '@/features/notes/session/noteLayout'
+import { useNoteSession } from '@/features/notes/session/useNoteSession'
+import { useSessionNote } from '@/features/notes/session/useSessionNote'
+import { usePageList } from '@/features/pages/hooks/usePageList'
+import { useSetting } from '@/features/settings/hooks/useSetting'
+import { getSettings } from '@/features/settings/stores/settings'
+import { isFingerDrawingEnabled } from '@/features/settings/utils/settingsSchema'
+import type { OperationRunner } from '@/utils/OperationRunner'
+import { useHasRecordingBar } from './useHasRecordingBar'
+import type { ToolbarAction } from './useToolbarActions'
+
+const MENU_WIDTH = 312
+
+interface MoreMenuProps {
+  /** The toolbar buttons that do not fit. */
+  foldedActions: readonly ToolbarAction[]
+  runOperation: OperationRunner
+}
+
+export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactElement {
+  const { t } = useTranslation()
+  const session = useNoteSession()
+  const { runtime } = session
+  const note = useSessionNote()
+  const hasRecordingBar = useHasRecordingBar()
+  const hasFingerDrawing = useSetting(isFingerDrawingEnabled)
+  const pages = usePageList((state) => state.pages)
+  const [openDialog, setOpenDialog] = useState<'rename' | 'backup' | null>(null)
+  const closeDialog = (): void => setOpenDialog(null)
+
+  return (
+    <>
+      <PopoverMenu
+        label={t('common.more')}
+        width={MENU_WIDTH}
+        renderAnchor={(openMenu) => (
+          <IconButton icon="ellipsis" label={t('common.more')} onPress={openMenu} />
+        )}
+      >
+        {foldedActions.map((action) => (
+          <MenuItem key={action.label} {...action} />
+        ))}
+        {foldedActions.length > 0 && <Divider />}
+        <MenuItem
+          icon="text-cursor-input"
+          label={t('library.renameNote')}
+          onPress={() => setOpenDialog('rename')}
+        />
+        <MenuItem
+          icon={hasRecordingBar ? 'eye-off' : 'mic'}
+          label={t(hasRecordingBar ? 'editor.hideRecordingBar' : 'editor.showRecordingBar')}
+          onPress={() =>
+            getNoteLayout(session).updateLayout({ recordingBarHidden: hasRecordingBar })
+          }
+        />
+        <SwitchRow
+          icon="pointer"
+          label={t('editor.fingerDrawing')}
+          value={hasFingerDrawing}
+          onValueChange={(fingerDrawingOverride) =>
+            getSettings(runtime).updateSettings({ fingerDrawingOverride })
+          }
+        />
+        {pages.some((page) => page.pdf) && (
+          <SwitchRow
+            icon="columns-2"
+            label={t('editor.margin.label')}
+            caption={t('editor.margin.caption')}
+            value={hasWritingMargin(pages)}
+            onValueChange={(isEnabled) =>
+              setWritingMargin(session, isEnabled).catch(runtime.notices.reportError)
+            }
+          />
+        )}
+        <Divider />
+        <MenuItem icon="share" label={t('editor.export.label')} onPress={() => undefined} />
+      </PopoverMenu>
+      {openDialog === 'rename' && <RenameNoteDialog note={note} onClose={closeDialog} />}
+    </>
+  )
+}

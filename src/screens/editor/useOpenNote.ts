@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import type { EditorParams } from '@/navigation/types'
+import { useRuntime } from '@/runtime/useRuntime'
+import { closeNote } from '@/workflows/closeNote'
+import { openNote } from '@/workflows/openNote'
+
+interface OpenNote {
+  /** Null while the note is opening, and after a failure. */
+  session: NoteSession | null
+  hasFailed: boolean
+  retryOpening: () => void
+}
+
+/** Keeps the note open while the calling component is mounted. */
+export function useOpenNote(params: EditorParams): OpenNote {
+  const runtime = useRuntime()
+  const [session, setSession] = useState<NoteSession | null>(null)
+  const [hasFailed, setHasFailed] = useState(false)
+  const startOpening = useEffectEvent(() => openNote(runtime, params))
+
+  useEffect(() => {
+    if (hasFailed) return
+    const opening = startOpening()
+    opening.then(setSession, () => setHasFailed(true))
+    return () => void opening.then(closeNote, () => undefined)
+  }, [params.noteId, hasFailed])
+
+  return {
+    session: session?.noteId === params.noteId ? session : null,
+    hasFailed,
+    retryOpening: () => setHasFailed(false),
+  }
+}

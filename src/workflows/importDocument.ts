@@ -1,0 +1,40 @@
+import { importPdf } from '@/features/documents/api/importPdf'
+import {
+  InvalidDocumentError,
+  MAX_IMPORT_PAGE_COUNT,
+} from '@/features/documents/api/readPdfPageSizes'
+import { getLock } from '@/features/lock/stores/lock'
+import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import type { OperationRunner } from '@/utils/OperationRunner'
+
+/** Lets the user pick a PDF and adds its pages to the note. Shows its own failures. */
+export async function importDocument(
+  session: NoteSession,
+  runOperation: OperationRunner
+): Promise<void> {
+  const { runtime } = session
+  const { services, notices, i18n } = runtime
+  const message = i18n.t('editor.import.failed')
+
+  function showFailure(cause: InvalidDocumentError['reason'] | 'permissionDenied'): void {
+    const detail = i18n.t(`editor.import.causes.${cause}`, { maxPageCount: MAX_IMPORT_PAGE_COUNT })
+    notices.showNotice({ tone: 'error', message, detail })
+  }
+
+  try {
+    const file = await services.filePicker.pickFile('pdf')
+    if (file.status === 'permissionDenied') showFailure(file.status)
+    if (file.status !== 'picked') return
+    try {
+      await getLock(runtime).waitUntilUnlocked()
+      await runOperation(i18n.t('editor.import.progress'), (options) =>
+        importPdf(session, file.path, options)
+      )
+    } finally {
+      await services.fileStore.deletePath(file.path)
+    }
+  } catch (error) {
+    if (error instanceof InvalidDocumentError) showFailure(error.reason)
+    else notices.reportError(error, message)
+  }
+}
