@@ -2,6 +2,7 @@ import type { Runtime } from '@/runtime/Runtime'
 import type { AppState } from '@/services/AppLifecycle'
 import type { SqlRow, SqlValue } from '@/services/SqlDatabase'
 import type { DeviceConditions, SimulatedDevice } from './device/createSimulatedDevice'
+import { runPageModule } from './runPageModule'
 
 /** `window.inkcueDev`: defined once the app has launched. */
 export interface DeveloperApi {
@@ -12,6 +13,8 @@ export interface DeveloperApi {
   setConditions(conditions: Partial<DeviceConditions>): void
   /** Interrupts the recorder and the player, as an incoming call does. */
   interruptAudio(): void
+  /** Calls the default export of a `*.page.ts` file with the runtime and `input`. */
+  runPageModule(modulePath: string, input?: unknown): Promise<unknown>
 }
 
 declare global {
@@ -30,5 +33,6 @@ export function createDeveloperApi(runtime: Runtime, device: SimulatedDevice): D
     setAppState: device.setAppState,
     setConditions: (conditions) => device.conditions.setState(conditions),
     interruptAudio: () => device.audioInterruptions.emitEvent(),
+    runPageModule: (modulePath, input) => runPageModule(runtime, modulePath, input),
   }
 }

@@ -82,6 +82,13 @@ export async function createAppDriver(page: Page, previewUrl: string) {
     setConditions: (conditions: Partial<DeviceConditions>) =>
       page.evaluate((changes) => window.inkcueDev.setConditions(changes), conditions),
     interruptAudio: () => page.evaluate(() => window.inkcueDev.interruptAudio()),
+    /** Runs a `*.page.ts` file, named from the project root, inside the app's bundle. */
+    runPageModule: <Result>(modulePath: string, input?: unknown) =>
+      page.evaluate(
+        // Playwright's own serialization is slow for a large input.
+        ([path, json]) => window.inkcueDev.runPageModule(path, JSON.parse(json).input),
+        [modulePath, JSON.stringify({ input })]
+      ) as Promise<Result>,
     /** Answers the simulated authentication prompt. */
     async enterPasscode(passcode = TEST_PASSCODE) {
       const field = page.locator('.system-dialog').getByLabel('Passcode')
