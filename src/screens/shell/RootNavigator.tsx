@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import type { RootStackParamList } from '@/navigation/types'
 import { useTheme } from '@/theme/useTheme'
+import { EditorScreen } from '../EditorScreen'
 import { LicensesScreen } from '../LicensesScreen'
 import { SettingsScreen } from '../SettingsScreen'
 import { CrashBoundary } from './CrashBoundary'
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
         )}
       >
         {/* The back swipe would take a finger stroke or a horizontal pan. */}
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
