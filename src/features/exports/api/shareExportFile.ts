@@ -8,7 +8,9 @@ import { createUuid } from '@/utils/uuid'
 /** Android reports the selection of a share target, not the end of its read. */
 export const ANDROID_SHARE_RETENTION_MS = 15 * 60_000
 
-export interface ExportFile {
+export type ShareResult = 'shared' | 'cancelled'
+
+interface ExportFile {
   /** Deleting this note also deletes the file. */
   noteId: number
   /** From `buildExportFileName`. */
@@ -18,13 +20,17 @@ export interface ExportFile {
   signal?: AbortSignal
 }
 
+export function getExportDirectory(noteId: number): FilePath {
+  return `${getNoteTemporaryDirectory(noteId)}/exports`
+}
+
 /** Writes a temporary file, offers it in the share sheet and deletes it, also after a failure or cancellation. */
 export async function shareExportFile(
   runtime: Runtime,
   { noteId, fileName, mimeType, writeFile, signal }: ExportFile
-): Promise<'shared' | 'cancelled'> {
+): Promise<ShareResult> {
   const { appLifecycle, fileStore, shareSheet } = runtime.services
-  const outputDirectory = `${getNoteTemporaryDirectory(noteId)}/${createUuid()}`
+  const outputDirectory = `${getExportDirectory(noteId)}/${createUuid()}`
   const outputPath = `${outputDirectory}/${fileName}`
 
   async function deleteOutput(): Promise<void> {
@@ -32,7 +38,7 @@ export async function shareExportFile(
     await fileStore.deletePath(outputDirectory).catch(() => undefined)
   }
 
-  let result: 'shared' | 'cancelled' = 'cancelled'
+  let result: ShareResult = 'cancelled'
   try {
     await writeFile(outputPath)
     throwIfAborted(signal)

@@ -1,12 +1,12 @@
 import sanitizeFileName from 'sanitize-filename'
-import { collapseWhitespace } from '@/utils/collapseWhitespace'
 import { encodeUtf8 } from '@/utils/encodeUtf8'
+import { normalizeTitle } from '@/utils/normalizeTitle'
 
 /** File systems allow 255 bytes. The rest is left for the " (2)" that a receiving app appends to a duplicate. */
 const MAX_FILE_NAME_BYTE_COUNT = 240
 const FALLBACK_TITLE = 'Inkcue'
-/** Zero-width spaces, and direction controls, which can make a name display a false extension. */
-const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g
+/** These can make a name display a false extension. */
+const DIRECTION_CONTROLS = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g
 
 /** Counts the decomposed form, in which iOS passes names to the file system. */
 function countBytes(text: string): number {
@@ -33,14 +33,11 @@ export function buildExportFileName(title: string, extension: string, suffix?: s
   const ending = `${suffix ? ` - ${suffix}` : ''}.${extension}`
   // The prefix stops sanitizeFileName from discarding a title that starts with a reserved name.
   const allowedText = sanitizeFileName(
-    `_${title.normalize('NFC').replace(INVISIBLE_CHARACTERS, '')}`,
+    `_${normalizeTitle(title).replace(DIRECTION_CONTROLS, '')}`,
     { replacement: ' ' }
   ).slice(1)
   const stem = trimDots(
-    truncateToByteCount(
-      collapseWhitespace(allowedText),
-      MAX_FILE_NAME_BYTE_COUNT - countBytes(ending)
-    )
+    truncateToByteCount(normalizeTitle(allowedText), MAX_FILE_NAME_BYTE_COUNT - countBytes(ending))
   )
   const fileName = `${stem || FALLBACK_TITLE}${ending}`
   return sanitizeFileName(fileName) || `_${fileName}`

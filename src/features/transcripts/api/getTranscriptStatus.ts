@@ -1,4 +1,6 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Runtime } from '@/runtime/Runtime'
+import { useRuntime } from '@/runtime/useRuntime'
 import type { TranscriptState } from '@/types/entities'
 import { parseCheckpoint } from '../transcriber/checkpoint'
 import type { TranscriptFailureReason } from '../types'
@@ -43,4 +45,12 @@ export async function getTranscriptStatus(
       row.transcript_state === 'done' ? 1 : parseCheckpoint(row.transcript_checkpoint).progress,
     segmentCount: (row.last_segment_index ?? -1) + 1,
   }
+}
+
+export function useTranscriptStatus(recordingId: number): UseQueryResult<TranscriptStatus | null> {
+  const runtime = useRuntime()
+  return useQuery({
+    queryKey: ['transcripts', recordingId, 'status'],
+    queryFn: () => getTranscriptStatus(runtime, recordingId),
+  })
 }

@@ -1,5 +1,5 @@
-import { collapseWhitespace } from '@/utils/collapseWhitespace'
 import { UNSPACED_CHARACTER_PATTERN } from '@/utils/joinWords'
+import { normalizeTitle } from '@/utils/normalizeTitle'
 import { getComparisonKey } from './punctuation'
 
 /** One Chinese or Japanese character, or a run of other characters, with the space before it. */
@@ -9,7 +9,7 @@ const TOKEN_PATTERN = new RegExp(
 )
 
 function splitIntoTokens(text: string): string[] {
-  return text.match(TOKEN_PATTERN) ?? []
+  return normalizeTitle(text).match(TOKEN_PATTERN) ?? []
 }
 
 /** Returns the index pairs of a longest common subsequence, in order. */
@@ -41,7 +41,7 @@ export function alignCorrection(wordTexts: readonly string[], correctedText: str
   const oldTokens = wordTexts.flatMap((text, wordIndex) =>
     splitIntoTokens(text).map((token) => ({ key: getComparisonKey(token.trim()), wordIndex }))
   )
-  const newTokens = splitIntoTokens(collapseWhitespace(correctedText).normalize('NFC'))
+  const newTokens = splitIntoTokens(correctedText)
   const matches = findCommonSubsequence(
     oldTokens.map((token) => token.key),
     newTokens.map((token) => getComparisonKey(token.trim()))
@@ -65,5 +65,8 @@ export function alignCorrection(wordTexts: readonly string[], correctedText: str
     oldStart = oldEnd + 1
     newStart = newEnd + 1
   }
-  return alignedTexts.map((text) => text.trim())
+  // A word that only normalization has changed is not a correction.
+  return alignedTexts.map((text, index) =>
+    text.trim() === normalizeTitle(wordTexts[index]) ? wordTexts[index] : text.trim()
+  )
 }

@@ -1,0 +1,88 @@
+import { useCallback, useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { getRecorder } from '@/features/recordings/stores/recorder'
+import type { Recording } from '@/features/recordings/types'
+import { useRuntime } from '@/runtime/useRuntime'
+import type { AudioPosition } from '@/types/entities'
+import { useTranscriptStatus } from '../api/getTranscriptStatus'
+import { useRestartDialog } from '../hooks/useRestartDialog'
+import { useWordTracker } from '../hooks/useWordTracker'
+import { getTranscriptionQueue } from '../stores/transcriptionQueue'
+import { getDisplayState } from '../utils/getDisplayState'
+import { CorrectionDialog, type CorrectionTarget } from './CorrectionDialog'
+import { SegmentList } from './SegmentList'
+import type { WordPressHandler } from './SegmentRow'
+import { TranscriptActions } from './TranscriptActions'
+import { TranscriptFallback } from './TranscriptFallback'
+import { TranscriptStatusMessage } from './TranscriptStatusMessage'
+
+interface RecordingTranscriptProps {
+  recording: Recording
+  onSeek: (position: AudioPosition) => void
+  onExport: () => void
+}
+
+export function RecordingTranscript({
+  recording,
+  onSeek,
+  onExport,
+}: RecordingTranscriptProps): ReactElement {
+  const runtime = useRuntime()
+  const statusQuery = useTranscriptStatus(recording.id)
+  const tracker = useWordTracker(recording.id)
+  const isRecorderOpen = useStore(getRecorder(runtime).store, (state) => state.status !== 'idle')
+  const isOtherJobActive = useStore(
+    getTranscriptionQueue(runtime).store,
+    ({ activeRecordingId }) => activeRecordingId !== null && activeRecordingId !== recording.id
+  )
+  const [isCorrecting, setIsCorrecting] = useState(false)
+  const [correctionTarget, setCorrectionTarget] = useState<CorrectionTarget | null>(null)
+  const { openRestartDialog, restartDialog } = useRestartDialog(recording.id, recording.language)
+
+  const handleWordPress = useCallback<WordPressHandler>(
+    (segment, word) => {
+      if (isCorrecting) return setCorrectionTarget({ segment, word })
+      onSeek({ recordingId: segment.recordingId, audioOffsetMs: word.startMs })
+    },
+    [isCorrecting, onSeek]
+  )
+
+  const status = statusQuery.data
+  if (!status) return <TranscriptFallback query={statusQuery} />
+  const displayState = getDisplayState(recording, status, isRecorderOpen || isOtherJobActive)
+  const hasText = status.segmentCount > 0
+
+  return (
+    <>
+      {displayState && (
+        <TranscriptStatusMessage
+          recordingId={recording.id}
+          status={status}
+          displayState={displayState}
+          onChangeLanguage={openRestartDialog}
+        />
+      )}
+      {hasText && (
+        <SegmentList
+          recordingId={recording.id}
+          language={status.language}
+          tracker={tracker}
+          onWordPress={handleWordPress}
+        />
+      )}
+      {displayState !== 'recording' && (
+        <TranscriptActions
+          canCorrect={hasText}
+          isCorrecting={isCorrecting}
+          onCorrectingChange={setIsCorrecting}
+          onRestart={openRestartDialog}
+          onExport={onExport}
+        />
+      )}
+      {correctionTarget && (
+        <CorrectionDialog {...correctionTarget} onClose={() => setCorrectionTarget(null)} />
+      )}
+      {restartDialog}
+    </>
+  )
+}
