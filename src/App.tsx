@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { StatusBar, useColorScheme } from 'react-native'
+import { StatusBar } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
@@ -11,8 +11,7 @@ import { useTheme } from '@/theme/useTheme'
 import { getLauncher } from '@/workflows/launcher'
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { colors } = useTheme()
-  const isDark = useColorScheme() === 'dark'
+  const { colors, colorScheme } = useTheme()
   const { i18n, store, retryLaunch } = getLauncher(services)
   const launch = useStore(store)
 
@@ -23,7 +22,7 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider style={{ backgroundColor: colors.surface }}>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
         <I18nextProvider i18n={i18n}>
           {launch.status === 'ready' && <AppShell runtime={launch.runtime} />}
           {launch.status === 'failed' && (

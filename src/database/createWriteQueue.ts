@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { SqlDatabase, SqlStatement } from '@/services/SqlDatabase'
 import { StorageFullError } from '@/services/StorageFullError'
 import { createEmitter, type Unsubscribe } from '@/utils/createEmitter'
+import { createSerialQueue } from '@/utils/createSerialQueue'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 import { classifyStorageFailure, type StorageFailure } from './classifyStorageFailure'
 import type { QueryTopic } from './QueryTopic'
@@ -34,6 +35,8 @@ export interface WriteQueue {
   commitBatch(statements: readonly Statement[], options?: BatchOptions): Promise<void>
   /** Attempts the waiting batches now. Resolves to whether all of them have settled. */
   flushWrites(): Promise<boolean>
+  /** No batch commits while `readRows` runs, so its reads see one state. It must not await a write. */
+  readSnapshot<Result>(readRows: () => Promise<Result>): Promise<Result>
   /** Cancels the retry timer. */
   stopRetries(): void
   subscribeToCommits(listener: (topics: readonly QueryTopic[]) => void): Unsubscribe
@@ -49,6 +52,7 @@ interface QueuedBatch extends BatchOptions {
 export function createWriteQueue(connection: SqlDatabase): WriteQueue {
   const writeStatus = createStore<WriteStatus>(() => ({ failure: null }))
   const commits = createEmitter<readonly QueryTopic[]>()
+  const runExclusively = createSerialQueue()
   let batches: QueuedBatch[] = []
   let isDraining = false
   let drainCompletion = Promise.resolve()
@@ -63,7 +67,7 @@ export function createWriteQueue(connection: SqlDatabase): WriteQueue {
   /** Settles and dequeues `batch`, unless it meets a storage failure, which is returned. */
   async function executeQueuedBatch(batch: QueuedBatch): Promise<StorageFailure | null> {
     try {
-      await connection.executeBatch(batch.statements)
+      await runExclusively(() => connection.executeBatch(batch.statements))
     } catch (error) {
       const failure = classifyStorageFailure(error)
       const reason =
@@ -108,6 +112,7 @@ export function createWriteQueue(connection: SqlDatabase): WriteQueue {
 
   return {
     writeStatus,
+    readSnapshot: runExclusively,
     subscribeToCommits: commits.addListener,
     stopRetries: () => clearTimeout(retryTimer),
     commitBatch(statements, options) {

@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next'
+import { getPdfTextIndexer } from '@/features/documents/stores/pdfTextIndexer'
 import { getLock } from '@/features/lock/stores/lock'
 import { getSettings } from '@/features/settings/stores/settings'
 import { createRuntime } from '@/runtime/createRuntime'
@@ -19,5 +20,6 @@ export async function launchApp(services: Services, i18n: I18n): Promise<Runtime
   // Subscribes to the app state before any screen exists.
   getLock(runtime)
   await runStartupRecovery(runtime)
+  void getPdfTextIndexer(runtime).resumeIndexing()
   return runtime
 }
