@@ -40,6 +40,11 @@ export interface MutablePageContent extends PageContent {
   applyEdit(edit: PageEdit): PageChange
 }
 
+/** Ids only increase, so `newItemId` also places an item above those that have not loaded yet. */
+export function getNextZOrder(content: PageContent, newItemId: number): number {
+  return Math.max(content.maxZOrder + 1, newItemId)
+}
+
 function hasSameId(first: PageItem, second: PageItem): boolean {
   return first.id === second.id
 }

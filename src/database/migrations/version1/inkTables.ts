@@ -21,6 +21,7 @@ export const inkTables: readonly string[] = [
   ) STRICT`,
   'CREATE INDEX strokes_by_page ON strokes (page_id)',
   'CREATE INDEX strokes_by_recording ON strokes (recording_id, audio_offset_ms) WHERE recording_id IS NOT NULL',
+  'CREATE INDEX strokes_by_idea ON strokes (recording_id, audio_offset_ms) WHERE is_idea_start = 1',
   `CREATE TABLE image_items (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     uuid TEXT NOT NULL,

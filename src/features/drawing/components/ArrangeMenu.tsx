@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { Divider } from '@/components/Divider'
+import { IconButton } from '@/components/IconButton'
+import { MenuItem } from '@/components/MenuItem'
+import { PopoverMenu } from '@/components/PopoverMenu'
+import { useNoteSession } from '@/features/notes/session/useNoteSession'
+import { getPageList } from '@/features/pages/stores/pageList'
+import { getSelectionActions } from '../stores/selectionActions'
+
+const MENU_WIDTH = 300
+const MOVE_STEP = 10
+const SCALE_STEP = 1.15
+
+const MOVE_DIRECTIONS = [
+  { name: 'left', x: -1, y: 0 },
+  { name: 'up', x: 0, y: -1 },
+  { name: 'down', x: 0, y: 1 },
+  { name: 'right', x: 1, y: 0 },
+] as const
+
+/** Moves and resizes the selection, which is on `pageId`, without dragging. */
+export function ArrangeMenu({ pageId }: { pageId: number }): ReactElement {
+  const { t } = useTranslation()
+  const session = useNoteSession()
+  const actions = getSelectionActions(session)
+  const pages = useStore(getPageList(session).store, (state) => state.pages)
+  const label = t('drawing.selection.arrange')
+  return (
+    <PopoverMenu
+      label={label}
+      width={MENU_WIDTH}
+      renderAnchor={(openMenu) => <IconButton icon="move" label={label} onPress={openMenu} />}
+    >
+      <View style={styles.steps}>
+        {MOVE_DIRECTIONS.map(({ name, x, y }) => (
+          <IconButton
+            key={name}
+            icon={`arrow-${name}`}
+            label={t(`drawing.selection.move.${name}`)}
+            onPress={() => actions.moveSelection(x * MOVE_STEP, y * MOVE_STEP)}
+          />
+        ))}
+        <Divider isVertical />
+        <IconButton
+          icon="minimize-2"
+          label={t('drawing.selection.shrink')}
+          onPress={() => actions.scaleSelection(1 / SCALE_STEP)}
+        />
+        <IconButton
+          icon="maximize-2"
+          label={t('drawing.selection.enlarge')}
+          onPress={() => actions.scaleSelection(SCALE_STEP)}
+        />
+      </View>
+      <Divider />
+      <MenuItem
+        icon="file-up"
+        label={t('drawing.selection.move.previousPage')}
+        isDisabled={pages[0].id === pageId}
+        onPress={() => actions.moveSelectionToPage(-1)}
+      />
+      <MenuItem
+        icon="file-down"
+        label={t('drawing.selection.move.nextPage')}
+        isDisabled={pages.at(-1)?.id === pageId}
+        onPress={() => actions.moveSelectionToPage(1)}
+      />
+    </PopoverMenu>
+  )
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row', justifyContent: 'space-between' },
+})

@@ -1,0 +1,97 @@
+import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { getPageList } from '@/features/pages/stores/pageList'
+import {
+  buildDeletion,
+  buildDuplication,
+  buildRecoloring,
+  buildTransformation,
+  type SelectionEdit,
+} from '@/ink/commands/selectionEdits'
+import { getBoxBounds, getBoxCenter } from '@/ink/geometry/orientedBox'
+import { createPivotTransform, createTranslation } from '@/ink/geometry/transform'
+import { getPageLayout, type PageFrame, type PageLayout } from '@/ink/layout/pageLayout'
+import { countItems } from '@/ink/model/pageItems'
+import { getPageFrame } from '@/ink/tools/pageFrames'
+import { canRotateSelection, createSelection, type Selection } from '@/ink/tools/selection'
+import { clampSelectionScale } from '@/ink/tools/selectionTool'
+import type { InkTool } from '@/types/entities'
+import { memoizeByScope } from '@/utils/memoizeByScope'
+import { createVisibilityPredicate } from '../utils/createVisibilityPredicate'
+import { getInkEditor } from './inkEditor'
+import { getToolController } from './toolController'
+
+/** Edits of the selection that buttons make, including an alternative to each drag. */
+export const getSelectionActions = memoizeByScope((session: NoteSession) => {
+  const { notices, i18n } = session.runtime
+  const editor = getInkEditor(session)
+  const pageList = getPageList(session)
+  const { overlay, finishGesture } = getToolController(session)
+
+  function getLayout(): PageLayout {
+    return getPageLayout(pageList.store.getState().pages)
+  }
+
+  function editSelection(
+    buildEdit: (selection: Selection, frame: PageFrame) => SelectionEdit | null
+  ): void {
+    finishGesture()
+    const { selection } = overlay.getState()
+    const result = selection && buildEdit(selection, getPageFrame(getLayout(), selection.pageId))
+    if (!result) return
+    editor.executeEdits(result.edits)
+    overlay.setState({ selection: result.selection })
+    if (result.selection && result.selection.pageId !== selection.pageId) {
+      pageList.showPage({
+        pageId: result.selection.pageId,
+        bounds: getBoxBounds(result.selection.box),
+      })
+    }
+  }
+
+  return {
+    /** Selects everything on the current page. */
+    selectAllItems(): void {
+      finishGesture()
+      const page = editor.getPage(pageList.store.getState().currentPageId)
+      const isVisible = createVisibilityPredicate(session)
+      const { strokes, images } = page.listItems()
+      const items = { strokes: strokes.filter(isVisible), images: images.filter(isVisible) }
+      if (page.isLoaded && countItems(items) > 0) {
+        overlay.setState({ selection: createSelection(page.pageId, items) })
+      } else {
+        notices.showNotice({ tone: 'info', message: i18n.t('drawing.selection.empty') })
+      }
+    },
+    deleteSelection: (): void => editSelection(buildDeletion),
+    duplicateSelection: (): void =>
+      editSelection((selection, frame) => buildDuplication(selection, frame, editor)),
+    recolorSelection: (tool: InkTool, color: string): void =>
+      editSelection((selection) => buildRecoloring(selection, tool, color)),
+    moveSelection: (deltaX: number, deltaY: number): void =>
+      editSelection((selection, frame) =>
+        buildTransformation(selection, createTranslation(deltaX, deltaY), frame)
+      ),
+    /** `pageOffset` is 1 for the next page and -1 for the previous one. */
+    moveSelectionToPage: (pageOffset: number): void =>
+      editSelection((selection, frame) => {
+        const { frames } = getLayout()
+        const targetFrame: PageFrame | undefined = frames[frames.indexOf(frame) + pageOffset]
+        return targetFrame
+          ? buildTransformation(selection, createTranslation(0, 0), targetFrame)
+          : null
+      }),
+    scaleSelection: (factor: number): void =>
+      editSelection((selection, frame) => {
+        const scale = clampSelectionScale(selection, frame, factor)
+        const transform = createPivotTransform(getBoxCenter(selection.box), scale, 0)
+        return scale === 1 ? null : buildTransformation(selection, transform, frame)
+      }),
+    rotateSelection: (angle: number): void =>
+      editSelection((selection, frame) => {
+        const transform = createPivotTransform(getBoxCenter(selection.box), 1, angle)
+        return canRotateSelection(selection)
+          ? buildTransformation(selection, transform, frame)
+          : null
+      }),
+  }
+})

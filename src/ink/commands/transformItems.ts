@@ -1,0 +1,53 @@
+import { clampNumber } from '@/utils/clampNumber'
+import { decodeStrokePoints, translateEncodedPoints } from '../codec/strokeCodec'
+import { appendStrokePoint, createStrokePoints } from '../codec/strokePoints'
+import { transformBox } from '../geometry/orientedBox'
+import type { Transform } from '../geometry/transform'
+import type { PageItems, Stroke } from '../model/pageItems'
+import { buildStrokeGeometry } from '../model/strokeGeometry'
+
+const MIN_STROKE_WIDTH = 0.05
+const MAX_STROKE_WIDTH = 200
+
+function translateStroke(stroke: Stroke, deltaX: number, deltaY: number): Stroke {
+  return {
+    ...stroke,
+    minX: stroke.minX + deltaX,
+    minY: stroke.minY + deltaY,
+    maxX: stroke.maxX + deltaX,
+    maxY: stroke.maxY + deltaY,
+    points: translateEncodedPoints(stroke.points, deltaX, deltaY),
+  }
+}
+
+function scaleStroke(stroke: Stroke, { scale, translateX, translateY }: Transform): Stroke {
+  const source = decodeStrokePoints(stroke.points)
+  if (!source) return stroke
+  const points = createStrokePoints()
+  for (let index = 0; index < source.x.length; index++) {
+    const x = source.x[index] * scale + translateX
+    const y = source.y[index] * scale + translateY
+    appendStrokePoint(points, x, y, source.pressure[index], source.timeMs[index])
+  }
+  // A stroke block carries 15 significant digits, so a longer width would change on reload.
+  const width =
+    Math.round(clampNumber(stroke.width * scale, MIN_STROKE_WIDTH, MAX_STROKE_WIDTH) * 1e4) / 1e4
+  return { ...stroke, width, ...buildStrokeGeometry(points, { ...stroke, width }) }
+}
+
+/**
+ * Keeps each item's identity and times. Only pictures rotate. Ink that is not scaled moves by whole
+ * points, so that its whole-point bounds stay exact without decoding it.
+ */
+export function transformItems({ strokes, images }: PageItems, transform: Transform): PageItems {
+  const deltaX = Math.round(transform.translateX)
+  const deltaY = Math.round(transform.translateY)
+  return {
+    strokes: strokes.map((stroke) =>
+      transform.scale === 1
+        ? translateStroke(stroke, deltaX, deltaY)
+        : scaleStroke(stroke, transform)
+    ),
+    images: images.map((image) => ({ ...image, ...transformBox(image, transform) })),
+  }
+}
