@@ -2,6 +2,9 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PressGuardContext } from '@/components/PressGuardContext'
+import { getViewport } from '@/features/canvas/stores/viewport'
+import { SelectionActions } from '@/features/drawing/components/SelectionActions'
+import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { AudioPosition } from '@/types/entities'
 import { EditorPanels } from './panels/EditorPanels'
 import { usePanels } from './panels/usePanels'
@@ -16,6 +19,7 @@ interface NoteEditorProps {
 
 /** The canvas fills the screen. The toolbar and the panels float above it. */
 export function NoteEditor({ audioPosition, onBack }: NoteEditorProps): ReactElement {
+  const { sharedViewport } = getViewport(useNoteSession())
   const safeArea = useSafeAreaInsets()
   const editorWidth = useWindowDimensions().width - safeArea.left - safeArea.right
   const toolbarLayout = getToolbarLayout(editorWidth, useHasRecordingBar())
@@ -37,7 +41,7 @@ export function NoteEditor({ audioPosition, onBack }: NoteEditorProps): ReactEle
     <PressGuardContext value={null}>
       <View style={[styles.controls, canvasInsets]}>
         <View />
-        <View />
+        <SelectionActions sharedViewport={sharedViewport} />
       </View>
       <View style={[styles.controls, safeArea]}>
         <View

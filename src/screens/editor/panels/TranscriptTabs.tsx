@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
+import { ExportSheet } from '@/features/exports/components/ExportSheet'
+import { TranscriptPanel } from '@/features/transcripts/components/TranscriptPanel'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
 import type { AudioPosition } from '@/types/entities'
@@ -45,8 +47,17 @@ export function TranscriptTabs({ panel, onSeek }: TranscriptTabsProps): ReactEle
           ))}
         </View>
       </PanelHeader>
-      {selectedTab === 'transcript' ? <View /> : <View />}
-      {exportedRecordingId !== null && <View />}
+      {selectedTab === 'transcript' ? (
+        <TranscriptPanel onSeek={onSeek} onExport={setExportedRecordingId} />
+      ) : (
+        <View />
+      )}
+      {exportedRecordingId !== null && (
+        <ExportSheet
+          recordingId={exportedRecordingId}
+          onClose={() => setExportedRecordingId(null)}
+        />
+      )}
     </>
   )
 }

@@ -5,6 +5,8 @@ import { Divider } from '@/components/Divider'
 import { FloatingCard } from '@/components/FloatingCard'
 import { IconButton } from '@/components/IconButton'
 import { useLongOperation } from '@/components/useLongOperation'
+import { ToolButtons } from '@/features/drawing/components/ToolButtons'
+import { ToolStyleButton } from '@/features/drawing/components/ToolStyleButton'
 import { NoteTitle } from '../NoteTitle'
 import type { Panels } from '../panels/usePanels'
 import type { FoldableItem, ToolbarLayout } from './getToolbarLayout'
@@ -37,8 +39,15 @@ export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): R
           {renderButton(panels.leftPanelName)}
           {hasTitle ? <NoteTitle /> : <View style={styles.spacer} />}
           <Divider isVertical />
-          <View />
-          <View />
+          <ToolButtons
+            tools={[
+              'pen',
+              'highlighter',
+              'eraser',
+              ...(['lasso', 'seek'] as const).filter(isVisible),
+            ]}
+          />
+          <ToolStyleButton />
           <Divider isVertical />
           {!hasTitle && <View style={styles.spacer} />}
           {renderButton('insertPicture')}

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import type { IconName } from '@/components/Icon'
+import { getToolController } from '@/features/drawing/stores/toolController'
+import { TOOL_ICONS } from '@/features/drawing/utils/toolIcons'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { OperationRunner } from '@/utils/OperationRunner'
 import { importDocument } from '@/workflows/importDocument'
+import { insertPicture } from '@/workflows/insertPicture'
 import type { PanelName } from '../panels/getPanelLayout'
 import type { Panels } from '../panels/usePanels'
 import type { FoldableItem } from './getToolbarLayout'
@@ -26,13 +29,15 @@ export function useToolbarActions(
   const { history } = session
   const canUndo = useStore(history.store, (state) => state.canUndo)
   const canRedo = useStore(history.store, (state) => state.canRedo)
+  const toolController = getToolController(session)
+  const activeTool = useStore(toolController.store, (state) => state.activeTool)
 
   function createToolAction(tool: 'lasso' | 'seek'): ToolbarAction {
     return {
-      icon: 'lasso',
-      label: tool,
-
-      onPress: () => undefined,
+      icon: TOOL_ICONS[tool],
+      label: t(`drawing.tools.${tool}`),
+      isSelected: tool === activeTool,
+      onPress: () => toolController.selectTool(tool),
     }
   }
 
@@ -66,7 +71,7 @@ export function useToolbarActions(
     insertPicture: {
       icon: 'image-plus',
       label: t('editor.insertPicture'),
-      onPress: () => void undefined,
+      onPress: () => void insertPicture(session),
     },
     importDocument: {
       icon: 'file-input',
