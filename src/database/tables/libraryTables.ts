@@ -22,7 +22,7 @@ export interface LibraryTables {
     uuid: string
     notebook_id: number
     title: string
-    /** Orders titles for `library_state.title_rank_locale`. Null until the title has been ranked. */
+    /** Orders titles for `title_collation.locale`. Null until the title has been ranked. */
     title_rank: number | null
     created_at: number
     modified_at: number
@@ -34,10 +34,14 @@ export interface LibraryTables {
     last_page_index: Generated<number>
   }
   /** Has exactly one row. */
-  library_state: {
-    title_rank_locale: string | null
-    /** Deletions whose words can still be in the search index. */
-    unpurged_deletion_count: number
+  title_collation: {
+    locale: string | null
+  }
+  /** Deletions whose words can still be in the search index or the write-ahead log. */
+  pending_purges: {
+    id: Generated<number>
+    /** Null for the deletion of a recording. */
+    deleted_note_id: number | null
   }
   /** Exactly one of the four references is set. `id` is omitted, since it does not fit a number. */
   search_entries: {

@@ -19,7 +19,7 @@ export const libraryTables: readonly string[] = [
     uuid TEXT NOT NULL UNIQUE,
     notebook_id INTEGER NOT NULL REFERENCES notebooks ON DELETE CASCADE,
     title TEXT NOT NULL CHECK (length(title) <= 120),
-    title_rank REAL,
+    title_rank INTEGER,
     created_at INTEGER NOT NULL,
     modified_at INTEGER NOT NULL,
     recording_bar_hidden INTEGER CHECK (recording_bar_hidden IN (0, 1)),
@@ -33,9 +33,7 @@ export const libraryTables: readonly string[] = [
   'CREATE INDEX notes_by_modified_at ON notes (modified_at)',
   'CREATE INDEX notes_by_notebook_and_title ON notes (notebook_id, title_rank)',
   'CREATE INDEX notes_by_title ON notes (title_rank)',
-  `CREATE TABLE library_state (
-    title_rank_locale TEXT,
-    unpurged_deletion_count INTEGER NOT NULL DEFAULT 0
-  ) STRICT`,
-  'INSERT INTO library_state DEFAULT VALUES',
+  'CREATE TABLE title_collation (locale TEXT) STRICT',
+  'INSERT INTO title_collation DEFAULT VALUES',
+  'CREATE TABLE pending_purges (id INTEGER PRIMARY KEY, deleted_note_id INTEGER) STRICT',
 ]

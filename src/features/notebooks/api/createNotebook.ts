@@ -1,5 +1,8 @@
 import type { Runtime } from '@/runtime/Runtime'
+import { normalizeTitle } from '@/utils/normalizeTitle'
 import { createUuid } from '@/utils/uuid'
+
+export const MAX_NOTEBOOK_TITLE_LENGTH = 80
 
 /** Appends a notebook to the list, and returns its id. */
 export async function createNotebook(
@@ -12,7 +15,7 @@ export async function createNotebook(
       database.query.insertInto('notebooks').values({
         id,
         uuid: createUuid(),
-        title,
+        title: normalizeTitle(title, MAX_NOTEBOOK_TITLE_LENGTH),
         created_at: services.clock.getWallTimeMs(),
         sort_order: id,
       }),

@@ -1,0 +1,76 @@
+import { sql, type RawBuilder } from 'kysely'
+import { getNoteTemporaryDirectory, getSnapshotDirectory } from '@/database/filePaths'
+import type { Database } from '@/database/openDatabase'
+import { selectJsonValues } from '@/database/selectJsonValues'
+import type { FilePath } from '@/services/FileStore'
+import type { BulkChange, DeletionPlan } from '../types'
+
+export function listNoteDirectories(noteId: number): FilePath[] {
+  return [getSnapshotDirectory(noteId), getNoteTemporaryDirectory(noteId)]
+}
+
+/** Foreign keys cascade to the rows that the plan does not name. */
+export async function planNoteDeletion(
+  { query }: Database,
+  deletedNoteIds: readonly number[]
+): Promise<DeletionPlan> {
+  const noteIds = selectJsonValues(deletedNoteIds)
+  const pageIds = sql`(SELECT id FROM pages WHERE note_id IN ${noteIds})`
+  const recordingIds = sql`(SELECT id FROM recordings WHERE note_id IN ${noteIds})`
+  const { rows: assets } = await sql<{ id: number }>`
+    SELECT asset_id AS id FROM recordings WHERE note_id IN ${noteIds}
+    UNION SELECT asset_id FROM image_items WHERE page_id IN ${pageIds}
+    UNION SELECT pdf_asset_id FROM pages WHERE note_id IN ${noteIds} AND background = 'pdf'
+  `.execute(query)
+  return {
+    deletedNoteIds,
+    bulkChanges: [
+      {
+        rowIds: sql`SELECT id FROM strokes WHERE page_id IN ${pageIds}`,
+        change: sql`DELETE FROM strokes`,
+      },
+      ...listTranscriptChanges(recordingIds),
+    ],
+    statements: [
+      query.deleteFrom('notes').where('id', 'in', noteIds),
+      sql`INSERT INTO pending_purges (deleted_note_id) SELECT value FROM ${noteIds}`.compile(query),
+    ],
+    assetIds: assets.map((asset) => asset.id),
+    directories: deletedNoteIds.flatMap(listNoteDirectories),
+  }
+}
+
+/** Ink and pictures stay, without their link to the audio. */
+export function planRecordingDeletion(
+  { query }: Database,
+  { id, assetId }: { id: number; assetId: number }
+): DeletionPlan {
+  return {
+    deletedNoteIds: [],
+    bulkChanges: [
+      {
+        rowIds: sql`SELECT id FROM strokes WHERE recording_id = ${id}`,
+        change: sql`UPDATE strokes
+          SET recording_id = NULL, audio_offset_ms = NULL, idea_index = NULL, is_idea_start = 0`,
+      },
+      ...listTranscriptChanges(sql`(${id})`),
+    ],
+    statements: [
+      query
+        .updateTable('image_items')
+        .set({ recording_id: null, audio_offset_ms: null })
+        .where('recording_id', '=', id),
+      query.deleteFrom('recordings').where('id', '=', id),
+      query.insertInto('pending_purges').defaultValues(),
+    ],
+    assetIds: [assetId],
+    directories: [],
+  }
+}
+
+function listTranscriptChanges(recordingIds: RawBuilder<unknown>): BulkChange[] {
+  return ['search_entries', 'transcript_words'].map((table) => ({
+    rowIds: sql`SELECT id FROM ${sql.table(table)} WHERE recording_id IN ${recordingIds}`,
+    change: sql`DELETE FROM ${sql.table(table)}`,
+  }))
+}

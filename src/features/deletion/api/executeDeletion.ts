@@ -1,0 +1,86 @@
+import { sql } from 'kysely'
+import { classifyStorageFailure } from '@/database/classifyStorageFailure'
+import type { Database } from '@/database/openDatabase'
+import type { QueryTopic } from '@/database/QueryTopic'
+import { selectJsonValues } from '@/database/selectJsonValues'
+import type { Statement } from '@/database/statements'
+import type { Runtime } from '@/runtime/Runtime'
+import type { FilePath } from '@/services/FileStore'
+import { getPurger } from '../stores/purger'
+import type { BulkChange, DeletionPlan } from '../types'
+import { commitDeletionBatch } from './commitDeletionBatch'
+
+/** The pages of this many strokes or words fit in the space of the reserve file. */
+const STEP_ROW_COUNT = 250
+
+const TOPICS: QueryTopic[] = ['notebooks', 'notes', 'recordings', 'ideas', 'transcripts', 'search']
+
+function buildBulkStatement({ query }: Database, { change, rowIds }: BulkChange): Statement {
+  return sql`${change} WHERE id IN (${rowIds})`.compile(query)
+}
+
+function buildAssetDeletion({ query }: Database, assetIds: readonly number[]): Statement {
+  return sql`DELETE FROM assets WHERE id IN ${selectJsonValues(assetIds)}
+    AND NOT EXISTS (SELECT 1 FROM image_items WHERE asset_id = assets.id)
+    AND NOT EXISTS (SELECT 1 FROM pages WHERE pdf_asset_id = assets.id)`.compile(query)
+}
+
+async function listAssetPaths(
+  { query }: Database,
+  assetIds: readonly number[]
+): Promise<FilePath[]> {
+  const assets = await query
+    .selectFrom('assets')
+    .select('file_path')
+    .where('id', 'in', selectJsonValues(assetIds))
+    .execute()
+  return assets.map((asset) => asset.file_path)
+}
+
+async function applyChangeInSteps(runtime: Runtime, { change, rowIds }: BulkChange): Promise<void> {
+  const { database } = runtime
+  const step = buildBulkStatement(database, {
+    change,
+    rowIds: sql`${rowIds} LIMIT ${STEP_ROW_COUNT}`,
+  })
+  const remainingRowQuery = sql`SELECT 1 WHERE EXISTS (${rowIds})`
+  while ((await remainingRowQuery.execute(database.query)).rows.length > 0) {
+    await commitDeletionBatch(runtime, [step])
+  }
+}
+
+/** One transaction, unless the disk cannot hold it: `secure_delete` writes every freed page to the log. */
+async function deleteRows(runtime: Runtime, plan: DeletionPlan): Promise<void> {
+  const { database } = runtime
+  const statements = [
+    ...plan.bulkChanges.map((change) => buildBulkStatement(database, change)),
+    ...plan.statements,
+    buildAssetDeletion(database, plan.assetIds),
+  ]
+  const options = { topics: TOPICS, deletedNoteIds: plan.deletedNoteIds }
+  try {
+    await commitDeletionBatch(runtime, statements, options)
+  } catch (error) {
+    if (!classifyStorageFailure(error)) throw error
+    for (const change of plan.bulkChanges) await applyChangeInSteps(runtime, change)
+    await commitDeletionBatch(runtime, statements, options)
+  }
+}
+
+/** Resolves once the rows and then the files are gone. The purge continues in the background. */
+export async function executeDeletion(runtime: Runtime, plan: DeletionPlan): Promise<void> {
+  const { database, services, queryClient } = runtime
+  const assetPaths = await listAssetPaths(database, plan.assetIds)
+  await deleteRows(runtime, plan)
+  // A cached list that is not on screen would show the deleted content until its refetch.
+  for (const topic of TOPICS) void queryClient.resetQueries({ queryKey: [topic], type: 'inactive' })
+  try {
+    const sharedPaths = new Set(await listAssetPaths(database, plan.assetIds))
+    for (const path of [...assetPaths, ...plan.directories]) {
+      if (!sharedPaths.has(path)) await services.fileStore.deletePath(path)
+    }
+  } finally {
+    void database.flushWrites()
+    void getPurger(runtime).runPurge()
+  }
+}

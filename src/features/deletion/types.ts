@@ -1,0 +1,21 @@
+import type { RawBuilder } from 'kysely'
+import type { Statement } from '@/database/statements'
+import type { FilePath } from '@/services/FileStore'
+
+/** A change to so many rows that one transaction may not fit on a full disk. */
+export interface BulkChange {
+  /** A `SELECT` of the ids of the rows that have not been changed yet. */
+  rowIds: RawBuilder<unknown>
+  /** The `DELETE` or `UPDATE`, without a `WHERE` clause. */
+  change: RawBuilder<unknown>
+}
+
+export interface DeletionPlan {
+  deletedNoteIds: readonly number[]
+  /** Applied before `statements`. */
+  bulkChanges: readonly BulkChange[]
+  statements: readonly Statement[]
+  /** Assets of the deleted rows. One that another row references stays. */
+  assetIds: readonly number[]
+  directories: readonly FilePath[]
+}

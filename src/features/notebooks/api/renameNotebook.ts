@@ -1,0 +1,15 @@
+import type { Runtime } from '@/runtime/Runtime'
+import { normalizeTitle } from '@/utils/normalizeTitle'
+import { MAX_NOTEBOOK_TITLE_LENGTH } from './createNotebook'
+
+export function renameNotebook(
+  { database }: Runtime,
+  notebookId: number,
+  title: string
+): Promise<void> {
+  const update = database.query
+    .updateTable('notebooks')
+    .set({ title: normalizeTitle(title, MAX_NOTEBOOK_TITLE_LENGTH) })
+    .where('id', '=', notebookId)
+  return database.commitBatch([update], { mode: 'once', topics: ['notebooks', 'search'] })
+}

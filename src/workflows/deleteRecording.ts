@@ -1,0 +1,21 @@
+import { getNoteTemporaryDirectory } from '@/database/filePaths'
+import { planRecordingDeletion } from '@/features/deletion/api/deletionPlans'
+import { executeDeletion } from '@/features/deletion/api/executeDeletion'
+import { getPageContents } from '@/features/drawing/stores/pageContents'
+import { findRecording } from '@/features/recordings/api/listRecordings'
+import type { Runtime } from '@/runtime/Runtime'
+import { releaseAudio } from './releaseAudio'
+
+/** Deletes the audio, transcript and labels. Ink and pictures stay. */
+export async function deleteRecording(runtime: Runtime, recordingId: number): Promise<void> {
+  await releaseAudio(runtime, ({ id }) => id === recordingId)
+  const recording = await findRecording(runtime, recordingId)
+  // Stopping discards a recording that has no audio.
+  if (recording) {
+    await executeDeletion(runtime, {
+      ...planRecordingDeletion(runtime.database, recording),
+      directories: [getNoteTemporaryDirectory(recording.noteId)],
+    })
+  }
+  getPageContents(runtime).detachRecording(recordingId)
+}
