@@ -1,14 +1,11 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react'
-import type { OperationOptions } from '@/utils/cancellation'
+import type { OperationRunner } from '@/utils/OperationRunner'
 import { waitForModalDismissal } from './modal/createModalStack'
 import { ProgressDialog } from './ProgressDialog'
 
 interface LongOperation {
   /** Settles as `operation` does, once the dialog has closed, so a picker or share sheet can follow. */
-  runOperation: <Result>(
-    title: string,
-    operation: (options: Required<OperationOptions>) => Promise<Result>
-  ) => Promise<Result>
+  runOperation: OperationRunner
   /** Null while no operation runs. The caller renders it. */
   progressDialog: ReactElement | null
 }
@@ -21,7 +18,7 @@ export function useLongOperation(): LongOperation {
 
   useEffect(() => () => activeRun?.controller.abort(), [activeRun])
 
-  const runOperation = useCallback<LongOperation['runOperation']>(async (title, operation) => {
+  const runOperation = useCallback<OperationRunner>(async (title, operation) => {
     const controller = new AbortController()
     setPercentage(0)
     setIsCancelling(false)

@@ -1,7 +1,7 @@
-import { getNoteTemporaryDirectory } from '@/database/filePaths'
 import { planRecordingDeletion } from '@/features/deletion/api/deletionPlans'
 import { executeDeletion } from '@/features/deletion/api/executeDeletion'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
+import { getExportDirectory } from '@/features/exports/api/shareExportFile'
 import { findRecording } from '@/features/recordings/api/listRecordings'
 import type { Runtime } from '@/runtime/Runtime'
 import { releaseAudio } from './releaseAudio'
@@ -14,7 +14,7 @@ export async function deleteRecording(runtime: Runtime, recordingId: number): Pr
   if (recording) {
     await executeDeletion(runtime, {
       ...planRecordingDeletion(runtime.database, recording),
-      directories: [getNoteTemporaryDirectory(recording.noteId)],
+      directories: [getExportDirectory(recording.noteId)],
     })
   }
   getPageContents(runtime).detachRecording(recordingId)

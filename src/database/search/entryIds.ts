@@ -5,6 +5,9 @@
  */
 export const ENTRY_KEY_BIT_COUNT = 42
 
+/** The ids of the next group still fit in 63 bits, so it can bound a range. */
+export const MAX_GROUP_ID = 2 ** (63 - ENTRY_KEY_BIT_COUNT) - 2
+
 /** The group of all titles. The key of a title is its note id. */
 export const TITLE_GROUP_ID = 0
 

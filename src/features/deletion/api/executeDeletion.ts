@@ -69,11 +69,9 @@ async function deleteRows(runtime: Runtime, plan: DeletionPlan): Promise<void> {
 
 /** Resolves once the rows and then the files are gone. The purge continues in the background. */
 export async function executeDeletion(runtime: Runtime, plan: DeletionPlan): Promise<void> {
-  const { database, services, queryClient } = runtime
+  const { database, services } = runtime
   const assetPaths = await listAssetPaths(database, plan.assetIds)
   await deleteRows(runtime, plan)
-  // A cached list that is not on screen would show the deleted content until its refetch.
-  for (const topic of TOPICS) void queryClient.resetQueries({ queryKey: [topic], type: 'inactive' })
   try {
     const sharedPaths = new Set(await listAssetPaths(database, plan.assetIds))
     for (const path of [...assetPaths, ...plan.directories]) {

@@ -33,11 +33,15 @@ export async function countContent(
   return rows[0]
 }
 
-export function useContentCounts(scope: NoteScope): UseQueryResult<ContentCounts> {
+export function useContentCounts(
+  scope: NoteScope,
+  isEnabled: boolean
+): UseQueryResult<ContentCounts> {
   const runtime = useRuntime()
   return useQuery({
     queryKey: ['notes', 'contentCounts', scope],
     queryFn: () => countContent(runtime, scope),
+    enabled: isEnabled,
     gcTime: 0,
   })
 }

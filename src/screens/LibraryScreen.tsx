@@ -1,0 +1,119 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import { useCallback, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useNotebooks } from '@/features/notebooks/api/listNotebooks'
+import { createNote } from '@/features/notes/api/createNote'
+import type { ScreenProps } from '@/navigation/types'
+import { useRuntime } from '@/runtime/useRuntime'
+import { createThemedStyles } from '@/theme/createThemedStyles'
+import { useIsCompact } from '@/theme/useIsCompact'
+import { Drawer } from './library/Drawer'
+import { LibraryDialog } from './library/LibraryDialog'
+import { LibraryHeader } from './library/LibraryHeader'
+import { NoteGrid } from './library/NoteGrid'
+import { Sidebar, SIDEBAR_WIDTH } from './library/Sidebar'
+import type { DialogRequest } from './library/types'
+import { useLibraryNotes } from './library/useLibraryNotes'
+
+export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
+  const { t } = useTranslation()
+  const runtime = useRuntime()
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const isCompact = useIsCompact()
+  const contentWidth =
+    useWindowDimensions().width - insets.left - insets.right - (isCompact ? 0 : SIDEBAR_WIDTH)
+  const [selectedNotebookId, setSelectedNotebookId] = useState<number | null>(null)
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false)
+  const [dialog, setDialog] = useState<DialogRequest | null>(null)
+  // Once the selected notebook has been deleted, all notes show.
+  const notebook = useNotebooks().data?.find(({ id }) => id === selectedNotebookId)
+  const notebookId = notebook?.id ?? null
+  const libraryNotes = useLibraryNotes(notebookId, useIsFocused())
+
+  const openNote = useCallback(
+    (noteId: number) => navigation.navigate('Editor', { noteId }),
+    [navigation]
+  )
+  const closeDrawer = useCallback(() => setIsDrawerOpen(false), [])
+  const noteCreation = useMutation({
+    mutationFn: () => createNote(runtime, notebook?.id),
+    onSuccess: openNote,
+    onError: (error) => runtime.notices.reportError(error, t('library.createFailed')),
+  })
+
+  function startNote(): void {
+    if (!noteCreation.isPending && navigation.isFocused()) noteCreation.mutate()
+  }
+
+  function selectNotebook(id: number | null): void {
+    setSelectedNotebookId(id)
+    closeDrawer()
+  }
+
+  function openSettings(): void {
+    closeDrawer()
+    navigation.navigate('Settings')
+  }
+
+  const sidebar = (
+    <Sidebar
+      selectedNotebookId={notebookId}
+      onSelectNotebook={selectNotebook}
+      onRequestDialog={setDialog}
+      onOpenSettings={openSettings}
+    />
+  )
+  const isDrawerVisible = isCompact && isDrawerOpen
+  return (
+    <View style={styles.screen}>
+      {!isCompact && sidebar}
+      <View
+        aria-hidden={isDrawerVisible}
+        style={[
+          styles.content,
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingLeft: isCompact ? insets.left : 0,
+          },
+        ]}
+      >
+        <LibraryHeader
+          title={notebook?.title ?? t('library.allNotes')}
+          width={contentWidth}
+          onOpenDrawer={isCompact ? () => setIsDrawerOpen(true) : undefined}
+          onOpenSearch={() => navigation.navigate('Search')}
+          onCreateNote={libraryNotes.notes?.length ? startNote : undefined}
+        />
+        <NoteGrid
+          libraryNotes={libraryNotes}
+          width={contentWidth}
+          onOpenNote={openNote}
+          onCreateNote={startNote}
+          onRequestDialog={setDialog}
+        />
+      </View>
+      {isDrawerVisible && (
+        <Drawer label={t('library.notebooks')} onClose={closeDrawer}>
+          {sidebar}
+        </Drawer>
+      )}
+      {dialog && (
+        <LibraryDialog
+          request={dialog}
+          onNotebookCreated={selectNotebook}
+          onClose={() => setDialog(null)}
+        />
+      )}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  content: { flex: 1 },
+}))
