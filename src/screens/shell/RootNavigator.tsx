@@ -4,7 +4,9 @@ import type { ReactElement } from 'react'
 import type { RootStackParamList } from '@/navigation/types'
 import { useTheme } from '@/theme/useTheme'
 import { EditorScreen } from '../EditorScreen'
+import { LibraryScreen } from '../LibraryScreen'
 import { LicensesScreen } from '../LicensesScreen'
+import { SearchScreen } from '../SearchScreen'
 import { SettingsScreen } from '../SettingsScreen'
 import { CrashBoundary } from './CrashBoundary'
 import { ProtectedContent } from './ProtectedContent'
@@ -27,8 +29,10 @@ export function RootNavigator(): ReactElement {
           </ProtectedContent>
         )}
       >
+        <Stack.Screen name="Library" component={LibraryScreen} />
         {/* The back swipe would take a finger stroke or a horizontal pan. */}
         <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
