@@ -67,13 +67,14 @@ export function alignFrameTop(
   return alignPoints(frame, { x, y: minY }, zoom, limits)
 }
 
-/** Zero if the range is inside the area. Otherwise centres it, or aligns its start if it is larger. */
+/** Zero if the middle of either range is inside the other. Otherwise centres the range, or aligns its start if it is larger. */
 function getRevealOffset(start: number, end: number, areaStart: number, areaEnd: number): number {
-  if (start >= areaStart && end <= areaEnd) return 0
-  return Math.max(areaStart - start, (areaStart + areaEnd - start - end) / 2)
+  const centeringOffset = (areaStart + areaEnd - start - end) / 2
+  if (Math.abs(centeringOffset) <= Math.max(end - start, areaEnd - areaStart) / 2) return 0
+  return Math.max(areaStart - start, centeringOffset)
 }
 
-/** Scrolls along each axis on which `bounds`, in page coordinates, is not fully visible. */
+/** Scrolls along each axis on which `bounds`, in page coordinates, is mostly out of view. */
 export function revealBounds(
   frame: PageFrame,
   bounds: Bounds,

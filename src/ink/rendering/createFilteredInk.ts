@@ -4,7 +4,12 @@ import type { Stroke } from '../model/pageItems'
 import { createReplayTimeline, type ReplayTimeline } from './createReplayTimeline'
 import { isItemVisible, type InkFilter } from './inkFilter'
 
-const EVERYWHERE: Bounds = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity }
+export const UNBOUNDED_AREA: Bounds = {
+  minX: -Infinity,
+  minY: -Infinity,
+  maxX: Infinity,
+  maxY: Infinity,
+}
 
 /** Strokes that stop or start being drawn. One that changes its appearance is in `removed`. */
 export interface InkChange {
@@ -41,7 +46,7 @@ export function createFilteredInk(
 
   function getTimeline(recordingId: number): ReplayTimeline {
     if (timeline?.recordingId !== recordingId) {
-      timeline = createReplayTimeline(content.findStrokes(EVERYWHERE), recordingId)
+      timeline = createReplayTimeline(content.findStrokes(UNBOUNDED_AREA), recordingId)
     }
     return timeline
   }
@@ -55,7 +60,7 @@ export function createFilteredInk(
       previous.fadesUnlinkedInk !== filter.fadesUnlinkedInk ||
       from?.recordingId !== to?.recordingId
     ) {
-      return content.findStrokes(EVERYWHERE)
+      return content.findStrokes(UNBOUNDED_AREA)
     }
     if (!from || !to) return []
     return getTimeline(to.recordingId).findCompletedStrokes(

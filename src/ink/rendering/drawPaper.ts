@@ -5,7 +5,7 @@ import type { Bounds, Point } from '@/types/geometry'
 import { clampNumber } from '@/utils/clampNumber'
 import { convertToRectangle, drawWithPaint } from './skiaResources'
 
-const GRID_SPACING = 20
+export const GRID_SPACING = 20
 
 /** Lines are one pixel wide at any scale, so they are lighter where they are closer together. */
 const FULL_OPACITY_SCALE = 2

@@ -6,7 +6,11 @@ import {
   type SkColor,
   type SkPaint,
 } from '@shopify/react-native-skia'
+import type { InkTool } from '@/types/entities'
 import type { StrokeStyle } from '../model/pageItems'
+
+/** In paint order: every highlighter lies below every pen. */
+export const INK_LAYERS: readonly InkTool[] = ['highlighter', 'pen']
 
 /** Opacity of items without audio while the Seek tool is active. */
 export const FADED_OPACITY = 0.25

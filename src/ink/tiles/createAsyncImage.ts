@@ -7,12 +7,15 @@ export interface AsyncImage extends RasterResource {
   getImage(): SkImage | null
   /** Loading has not started. */
   isIdle(): boolean
-  /** Decodes after `waitForSlice` resolves. A failure rejects, and leaves it settled without an image. */
-  loadImage(waitForSlice: () => Promise<void>): Promise<void>
+  /** A failure rejects, and leaves it settled without an image. */
+  loadImage(): Promise<void>
 }
 
 /** `maxSide` limits the decoded image's width and height, in pixels. */
-export function createAsyncImage(readImage: () => Promise<SkImage>, maxSide?: number): AsyncImage {
+export function createAsyncImage(
+  readImage: () => Promise<SkImage | null>,
+  maxSide?: number
+): AsyncImage {
   let status: 'idle' | 'loading' | 'settled' = 'idle'
   let isDisposed = false
   let image: SkImage | null = null
@@ -23,12 +26,11 @@ export function createAsyncImage(readImage: () => Promise<SkImage>, maxSide?: nu
     isIdle: () => status === 'idle',
     isReady: () => image !== null,
     isSettled: () => status === 'settled',
-    async loadImage(waitForSlice) {
+    async loadImage() {
       status = 'loading'
       try {
         const encodedImage = await readImage()
-        await waitForSlice()
-        if (isDisposed) return encodedImage.dispose()
+        if (isDisposed || !encodedImage) return encodedImage?.dispose()
         image = decodeImage(encodedImage, maxSide)
         byteCount = getImageByteCount(image)
       } catch (error) {

@@ -11,7 +11,7 @@ import type { Bounds } from '@/types/geometry'
 import { doBoundsIntersect, expandBounds, mergeBounds } from '../geometry/bounds'
 import { compareZOrder, type Stroke } from '../model/pageItems'
 import type { InkChange, InkSource } from '../rendering/createFilteredInk'
-import { INK_BLEND_MODES } from '../rendering/inkPaint'
+import { INK_BLEND_MODES, INK_LAYERS } from '../rendering/inkPaint'
 import { paintStrokes } from '../rendering/paintStrokes'
 import {
   convertToRectangle,
@@ -28,9 +28,6 @@ import {
   type TilePatch,
 } from './tileGrid'
 
-/** Highlighters lie below pens and blend with the background, so each tool has its own image. */
-export const INK_LAYERS: readonly InkTool[] = ['highlighter', 'pen']
-
 /** How far anti-aliasing and hairline caps can reach beyond a stroke's bounds. */
 export const ANTI_ALIASING_PIXELS = 2
 
@@ -38,7 +35,7 @@ export const ANTI_ALIASING_PIXELS = 2
 const MAX_ITEMIZED_STROKE_COUNT = 64
 
 export interface InkTile extends Tile {
-  /** A layer without strokes has no image. */
+  /** Each layer blends with the page in its own way. A layer without strokes has no image. */
   readonly images: Partial<Record<InkTool, SkImage>>
   invalidateBounds(bounds: Bounds): void
   addStroke(stroke: Stroke): void

@@ -1,6 +1,12 @@
 import type { Bounds } from '@/types/geometry'
 import type { CacheEntry, ImageCache } from './createImageCache'
-import { coverRegion, listTileCells, type Coverage, type TileCell } from './tileGrid'
+import {
+  coverRegion,
+  intersectBounds,
+  listTileCells,
+  type Coverage,
+  type TileCell,
+} from './tileGrid'
 
 /** An image that takes time to produce. */
 export interface RasterResource extends CacheEntry {
@@ -62,7 +68,8 @@ export function createTileLayer<LayerTile extends Tile>({
         .listEntries()
         .filter((tile) => tile.isReady())
         .sort((first, second) => getScaleDistance(first) - getScaleDistance(second))
-      return coverRegion(region, tiles)
+      const area = intersectBounds(region, extent)
+      return area ? coverRegion(area, tiles) : { patches: [], gaps: [] }
     },
   }
 }

@@ -18,6 +18,7 @@ import {
   convertToDocumentPoint,
   getContentArea,
   getVisibleBounds,
+  MAX_ZOOM,
   translateTransform,
   type Insets,
   type ViewportLimits,
@@ -29,6 +30,8 @@ import { memoizeByScope } from '@/utils/memoizeByScope'
 
 /** The fraction of the content area that `scrollByScreen` moves. */
 const SCREEN_SCROLL_FRACTION = 0.8
+
+const ZOOM_STEPS = [0.25, 0.5, 0.75, 1, 1.5, 2, 3, 4, 6, MAX_ZOOM]
 
 /** The UI thread's copy of the viewport. */
 export interface SharedViewport {
@@ -125,11 +128,11 @@ export const getViewport = memoizeByScope((session: NoteSession) => {
     )
   }
 
-  function zoomBy(factor: number, focalPoint?: Point): void {
+  function zoomTo(zoom: number, focalPoint?: Point): void {
     const { minX, minY, maxX, maxY } = limits.contentArea
     const viewPoint = focalPoint ?? { x: (minX + maxX) / 2, y: (minY + maxY) / 2 }
     const documentPoint = convertToDocumentPoint(transform, viewPoint)
-    applyUserTransform(alignPoints(documentPoint, viewPoint, transform.zoom * factor, limits))
+    applyUserTransform(alignPoints(documentPoint, viewPoint, zoom, limits))
   }
 
   function scrollBy(deltaX: number, deltaY: number): void {
@@ -150,8 +153,15 @@ export const getViewport = memoizeByScope((session: NoteSession) => {
     /** Null until the canvas has been laid out. */
     getViewSize: () => viewSize,
     selectPage,
-    zoomBy,
+    zoomTo,
     scrollBy,
+    stopMomentum: () => setTransform(transform),
+    /** Zooms to the next of `ZOOM_STEPS` above (1) or below (-1) the present zoom. */
+    stepZoom(direction: 1 | -1): void {
+      const steps = ZOOM_STEPS.filter((zoom) => (zoom - transform.zoom) * direction > 0.01)
+      const zoom = direction > 0 ? steps.shift() : steps.pop()
+      if (zoom) zoomTo(zoom)
+    },
     scrollByScreen(direction: Point): void {
       const { minX, minY, maxX, maxY } = limits.contentArea
       scrollBy(

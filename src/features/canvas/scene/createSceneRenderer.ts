@@ -1,0 +1,170 @@
+import type { SkPicture } from '@shopify/react-native-skia'
+import { getToolController } from '@/features/drawing/stores/toolController'
+import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { getPlayer } from '@/features/playback/stores/player'
+import { INK_LAYERS } from '@/ink/rendering/inkPaint'
+import { recordPicture } from '@/ink/rendering/skiaResources'
+import { createImageCache } from '@/ink/tiles/createImageCache'
+import type { InkTool } from '@/types/entities'
+import type { Point, Size } from '@/types/geometry'
+import { getViewport } from '../stores/viewport'
+import { createItemImages } from './createItemImages'
+import { createPageStack, type PlanOptions, type ScenePlan } from './createPageStack'
+import { createRasterQueue } from './createRasterQueue'
+import { createRasterWindow } from './createRasterWindow'
+import { createSceneOverlay } from './createSceneOverlay'
+import { drawToolOverlay } from './drawToolOverlay'
+import { getSceneStatus, type SceneStatus } from './sceneStatus'
+
+const MAX_CACHE_BYTE_COUNT = 160 * 2 ** 20
+
+/** Erasing and Replay update their tiles within the frame, for this long at most. */
+const EDIT_FLUSH_DURATION_MS = 6
+
+export interface SceneFrame {
+  /** The receiver disposes it. */
+  picture: SkPicture
+  /** The document point at the picture's origin. */
+  origin: Point
+}
+
+export interface SceneOptions {
+  /** Physical pixels for each view point. */
+  pixelRatio: number
+  onFrame: (frame: SceneFrame) => void
+  onStatus: (status: SceneStatus) => void
+}
+
+export interface SceneRenderer {
+  /** No frame and no tile, visible or prefetched, is pending. */
+  isIdle(): boolean
+  getCacheByteCount(): number
+  dispose(): void
+}
+
+interface Scene {
+  options: PlanOptions
+  plan: ScenePlan
+  layers: Record<InkTool, SkPicture>
+}
+
+/**
+ * Records the pages around the viewport and the overlay as one picture, so tiles and overlay always
+ * change together. Panning and zooming only transform that picture, on the UI thread.
+ */
+export function createSceneRenderer(
+  session: NoteSession,
+  { pixelRatio, onFrame, onStatus }: SceneOptions
+): SceneRenderer {
+  const { runtime } = session
+  const viewport = getViewport(session)
+  const tools = getToolController(session)
+  const player = getPlayer(runtime)
+  const cache = createImageCache(MAX_CACHE_BYTE_COUNT)
+  const itemImages = createItemImages(runtime.services.imageStore, cache)
+  const pageStack = createPageStack({ runtime, cache, itemImages }, invalidateScene)
+  const overlay = createSceneOverlay(session, itemImages, invalidateScene)
+  const rasterQueue = createRasterQueue(runtime, invalidateScene)
+  const rasterWindow = createRasterWindow(viewport, pixelRatio, requestRender)
+  let scene: Scene | null = null
+  let isSceneStale = true
+  let isRenderQueued = false
+  let animationFrameId: number | null = null
+  let isDisposed = false
+
+  /** For input: renders once the current event has been handled, without waiting for a display frame. */
+  function requestRender(): void {
+    if (!isRenderQueued) void Promise.resolve().then(renderFrame)
+    isRenderQueued = true
+  }
+
+  /** Several tiles can finish within one display frame, and one render shows them all. */
+  function invalidateScene(): void {
+    isSceneStale = true
+    animationFrameId ??= requestAnimationFrame(() => {
+      animationFrameId = null
+      if (isSceneStale) renderFrame()
+    })
+  }
+
+  function disposeLayers(): void {
+    for (const layer of INK_LAYERS) scene?.layers[layer].dispose()
+  }
+
+  function updateScene(viewSize: Size): Scene {
+    const filter = overlay.updateFilter(viewport.getTransform().zoom * pixelRatio)
+    pageStack.setFilter(filter)
+    if (isSceneStale && (filter.replayPosition || tools.overlay.getState().eraser)) {
+      rasterQueue.flushEdits(EDIT_FLUSH_DURATION_MS)
+    }
+    const options = rasterWindow.getPlanOptions(viewSize, isSceneStale)
+    isSceneStale = false
+    if (options === scene?.options) return scene
+    const plan = pageStack.planScene(options)
+    const resources = plan.resources.map(({ resource }) => resource)
+    rasterQueue.setResources([...overlay.listTiles(), ...resources])
+    cache.evictEntries(resources)
+    disposeLayers()
+    return { options, plan, layers: pageStack.recordLayers(options) }
+  }
+
+  let drawnToolOverlay = tools.overlay.getState()
+
+  function renderFrame(): void {
+    isRenderQueued = false
+    const viewSize = viewport.getViewSize()
+    if (isDisposed || !viewSize) return
+    const previousScene = scene
+    scene = updateScene(viewSize)
+    const { plan, layers } = scene
+    const { layout, space } = scene.options
+    const toolOverlay = tools.overlay.getState()
+    const hasOverlayInk = overlay.updateInk(plan, layout, space.scale)
+    const haveToolsChanged =
+      toolOverlay !== drawnToolOverlay || (toolOverlay.selection && rasterWindow.isZooming())
+    if (scene !== previousScene || hasOverlayInk || haveToolsChanged) {
+      drawnToolOverlay = toolOverlay
+      const picture = recordPicture((canvas) => {
+        for (const layer of INK_LAYERS) {
+          canvas.drawPicture(layers[layer])
+          overlay.drawLayer(canvas, layer, layout, space)
+        }
+        drawToolOverlay(canvas, toolOverlay, layout, space, viewport.getTransform().zoom)
+      })
+      onFrame({ picture, origin: space.origin })
+    }
+    const status = getSceneStatus(plan)
+    onStatus(status === 'sharp' && rasterWindow.isZooming() ? 'approximate' : status)
+  }
+
+  const subscriptions = [
+    viewport.subscribeToChanges(requestRender),
+    tools.store.subscribe(requestRender),
+    tools.overlay.subscribe(requestRender),
+    player.store.subscribe(requestRender),
+    player.subscribeToPosition(() => {
+      if (player.store.getState().isReplayEnabled) requestRender()
+    }),
+  ]
+  requestRender()
+
+  return {
+    getCacheByteCount: cache.getByteCount,
+    isIdle: () =>
+      scene !== null &&
+      !isSceneStale &&
+      !isRenderQueued &&
+      !rasterWindow.isZooming() &&
+      scene.plan.visibleViews.every((view) => view.isLoaded()) &&
+      [...overlay.listTiles(), ...scene.plan.resources.map(({ resource }) => resource)].every(
+        (resource) => resource.isSettled()
+      ),
+    dispose() {
+      isDisposed = true
+      for (const unsubscribe of subscriptions) unsubscribe()
+      rasterQueue.setResources([])
+      disposeLayers()
+      for (const part of [rasterWindow, overlay, pageStack, itemImages]) part.dispose()
+    },
+  }
+}

@@ -1,0 +1,147 @@
+import { ClipOp, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia'
+import { loadPdfRegionImage } from '@/features/documents/api/loadPdfRegionImage'
+import { getPageContents } from '@/features/drawing/stores/pageContents'
+import { doBoundsIntersect, expandBounds, mergeBounds } from '@/ink/geometry/bounds'
+import { getBoxBounds } from '@/ink/geometry/orientedBox'
+import type { PageContent } from '@/ink/model/createPageContent'
+import { compareZOrder, type ImageItem } from '@/ink/model/pageItems'
+import { drawImageItem } from '@/ink/rendering/drawImageItem'
+import { drawPaper, getPageBounds } from '@/ink/rendering/drawPaper'
+import { INK_LAYERS } from '@/ink/rendering/inkPaint'
+import { paintStrokes } from '@/ink/rendering/paintStrokes'
+import {
+  convertToRectangle,
+  createSurface,
+  decodeImage,
+  drawScaledImage,
+} from '@/ink/rendering/skiaResources'
+import { ANTI_ALIASING_PIXELS } from '@/ink/tiles/createInkTile'
+import { listTileCells, type TileCell } from '@/ink/tiles/tileGrid'
+import type { Runtime } from '@/runtime/Runtime'
+import type { Page } from '@/types/entities'
+import type { Bounds } from '@/types/geometry'
+
+/** In pixels. */
+const MAX_SNAPSHOT_WIDTH = 560
+const MAX_SNAPSHOT_HEIGHT = 800
+const CELL_SIZE = 140
+
+/** The pages rendered last keep their surface, so an edit repaints only the cells that it touches. */
+const MAX_DRAFT_COUNT = 3
+
+interface Draft {
+  page: Page
+  scale: number
+  surface: SkSurface
+  dirtyAreas: Bounds[]
+}
+
+interface PageImages {
+  pdfImage: SkImage | null
+  itemImages: Map<ImageItem, SkImage | null>
+}
+
+function createDraft(page: Page): Draft {
+  const bounds = getPageBounds(page)
+  const scale = Math.min(MAX_SNAPSHOT_WIDTH / bounds.maxX, MAX_SNAPSHOT_HEIGHT / bounds.maxY)
+  const width = Math.max(1, Math.round(bounds.maxX * scale))
+  const height = Math.max(1, Math.round(bounds.maxY * scale))
+  const surface = createSurface(width, height)
+  surface.getCanvas().scale(scale, scale)
+  return { page, scale, surface, dirtyAreas: [bounds] }
+}
+
+function* paintCells(
+  canvas: SkCanvas,
+  cells: readonly TileCell[],
+  page: Page,
+  content: PageContent,
+  { pdfImage, itemImages }: PageImages
+): Generator<void, void> {
+  for (const { bounds, scale } of cells) {
+    canvas.save()
+    canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
+    drawPaper(canvas, page, scale)
+    if (pdfImage) {
+      drawScaledImage(canvas, pdfImage, { x: 0, y: 0, width: page.width, height: page.height })
+    }
+    itemImages.forEach((image, item) => drawImageItem(canvas, item, image))
+    yield
+    const strokes = content
+      .findStrokes(expandBounds(bounds, ANTI_ALIASING_PIXELS / scale))
+      .sort(compareZOrder)
+    for (const tool of INK_LAYERS) {
+      const layerStrokes = strokes.filter((stroke) => stroke.tool === tool)
+      yield* paintStrokes(canvas, layerStrokes, scale)
+    }
+    canvas.restore()
+  }
+}
+
+/** Returns a function that renders a whole page. Calls must not overlap; the caller disposes the image. */
+export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promise<SkImage> {
+  const { scheduler, services } = runtime
+  const pageContents = getPageContents(runtime)
+  /** Least recently rendered first. */
+  let drafts: Draft[] = []
+
+  function getDraft(page: Page): Draft {
+    const draft = drafts.find((candidate) => candidate.page === page) ?? createDraft(page)
+    drafts = [...drafts.filter((other) => other !== draft), draft]
+    if (drafts.length > MAX_DRAFT_COUNT) drafts.shift()?.surface.dispose()
+    return draft
+  }
+
+  async function decodeInBackground(image: SkImage, maxSide?: number): Promise<SkImage> {
+    await scheduler.waitForSlice({ priority: 'background' })
+    return decodeImage(image, maxSide)
+  }
+
+  /** A page whose PDF is missing still shows its ink. Any other failure may be temporary, and rejects. */
+  async function loadPdfImage({ page, scale }: Draft): Promise<SkImage | null> {
+    if (!page.pdf || (await services.fileStore.getByteSize(page.pdf.filePath)) === null) return null
+    const region = { x: 0, y: 0, width: page.width, height: page.height }
+    return decodeInBackground(await loadPdfRegionImage(runtime, page, region, scale))
+  }
+
+  function loadItemImage(item: ImageItem, scale: number): Promise<SkImage | null> {
+    return services.imageStore
+      .loadImage(item.filePath)
+      .then((image) => decodeInBackground(image, Math.max(item.w, item.h) * scale))
+      .catch(() => null)
+  }
+
+  pageContents.subscribeToChanges(({ pageId, dirtyBounds }) => {
+    for (const draft of drafts.filter(({ page }) => page.id === pageId)) {
+      draft.dirtyAreas.push(expandBounds(dirtyBounds, ANTI_ALIASING_PIXELS / draft.scale))
+    }
+  })
+
+  return async function renderSnapshot(page) {
+    const releasePage = pageContents.retainPage(page.id)
+    const images: PageImages = { pdfImage: null, itemImages: new Map() }
+    try {
+      const content = await pageContents.loadPage(page.id)
+      const draft = getDraft(page)
+      images.pdfImage = await loadPdfImage(draft)
+      const dirtyAreas = draft.dirtyAreas.splice(0)
+      const pageBounds = getPageBounds(page)
+      const cells = listTileCells(pageBounds, pageBounds, draft.scale, CELL_SIZE).filter((cell) =>
+        dirtyAreas.some((area) => doBoundsIntersect(area, cell.bounds))
+      )
+      for (const item of content.images) {
+        if (cells.some((cell) => doBoundsIntersect(cell.bounds, getBoxBounds(item)))) {
+          images.itemImages.set(item, await loadItemImage(item, draft.scale))
+        }
+      }
+      await scheduler.runTask(paintCells(draft.surface.getCanvas(), cells, page, content, images), {
+        priority: 'background',
+      })
+      return draft.surface.makeImageSnapshot()
+    } finally {
+      releasePage()
+      images.pdfImage?.dispose()
+      images.itemImages.forEach((image) => image?.dispose())
+    }
+  }
+}
