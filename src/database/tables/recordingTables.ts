@@ -28,6 +28,8 @@ export interface RecordingTables {
     recording_id: number
     page_id: number
     audio_offset_ms: number
+    /** The `idea_index` of the strokes that the label names, if any. */
+    idea_index: number | null
     text: string
   }
   page_change_events: {

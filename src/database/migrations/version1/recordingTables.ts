@@ -23,6 +23,7 @@ export const recordingTables: readonly string[] = [
     recording_id INTEGER NOT NULL REFERENCES recordings ON DELETE CASCADE,
     page_id INTEGER NOT NULL REFERENCES pages ON DELETE CASCADE,
     audio_offset_ms INTEGER NOT NULL,
+    idea_index INTEGER,
     text TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX idea_labels_by_recording ON idea_labels (recording_id, audio_offset_ms)',

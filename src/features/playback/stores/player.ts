@@ -2,13 +2,14 @@ import { createStore } from 'zustand/vanilla'
 import { getLock } from '@/features/lock/stores/lock'
 import { findRecording } from '@/features/recordings/api/listRecordings'
 import { getRecorder } from '@/features/recordings/stores/recorder'
-import type { Recording } from '@/features/recordings/types'
 import { getSettings } from '@/features/settings/stores/settings'
 import type { Runtime } from '@/runtime/Runtime'
 import type { AudioPosition } from '@/types/entities'
 import { clampNumber } from '@/utils/clampNumber'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { createTransport, type StopCause } from './createTransport'
+
+export const SKIP_SECONDS = 10
 
 export interface PlayerState {
   noteId: number | null
@@ -33,22 +34,22 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
   const lock = getLock(runtime)
   const store = createStore<PlayerState>(() => CLOSED_STATE)
   const transport = createTransport(runtime, handleStop)
-  let durationMs = 0
-  /** A later request, or a pause, supersedes a request that is still loading its recording. */
-  let lastRequestId = 0
+  let storedDurationMs = 0
+  /** The request that is still loading its recording. A later request, or a pause, supersedes it. */
+  let pendingPosition: AudioPosition | null = null
 
   function canPlay(): boolean {
     const { status } = recorder.store.getState()
     return (status === 'idle' || status === 'paused') && !lock.store.getState().isLocked
   }
 
-  function getDurationMs(recording: Recording): number {
-    const isOpen = recorder.store.getState().openRecording?.id === recording.id
-    return isOpen ? recorder.progressStore.getState().elapsedMs : recording.durationMs
+  function getDurationMs(): number {
+    const isOpen = recorder.store.getState().openRecording?.id === store.getState().recordingId
+    return isOpen ? recorder.progressStore.getState().elapsedMs : storedDurationMs
   }
 
   function stopAt(positionMs: number, changes?: Partial<PlayerState>): Promise<void> {
-    lastRequestId++
+    pendingPosition = null
     const completion = transport.updateTarget({ filePath: null, positionMs })
     store.setState({ ...changes, isPlaying: false })
     recorder.resumeAfterPlayback()
@@ -56,30 +57,33 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
   }
 
   function pausePlayback(): Promise<void> {
-    return stopAt(Math.min(transport.getPositionMs(), durationMs))
+    return stopAt(Math.min(transport.getPositionMs(), getDurationMs()))
   }
 
   function handleStop(cause: StopCause): void {
-    void (cause === 'ended' ? stopAt(durationMs) : pausePlayback())
+    void (cause === 'ended' ? stopAt(getDurationMs()) : pausePlayback())
   }
 
   /** Reads the row for each request, since finalization changes the file and the duration. */
   async function loadPosition(position: AudioPosition, shouldPlay: boolean): Promise<void> {
-    const requestId = ++lastRequestId
+    const request = { ...position }
+    pendingPosition = request
     await recorder.waitForFinalization()
     const recording = await findRecording(runtime, position.recordingId).catch((error) =>
       notices.reportError(error, i18n.t('recording.errors.play'))
     )
-    if (recording && shouldPlay && requestId === lastRequestId) await recorder.pauseForPlayback()
-    if (!recording || requestId !== lastRequestId) {
+    if (recording && shouldPlay && request === pendingPosition) await recorder.pauseForPlayback()
+    const isCurrent = request === pendingPosition
+    if (isCurrent) pendingPosition = null
+    if (!recording || !isCurrent) {
       // The recorder must not stay paused for playback that does not start.
-      if (!store.getState().isPlaying) recorder.resumeAfterPlayback()
+      if (!pendingPosition && !store.getState().isPlaying) recorder.resumeAfterPlayback()
       return
     }
-    durationMs = getDurationMs(recording)
-    const positionMs = clampNumber(position.audioOffsetMs, 0, durationMs)
+    storedDurationMs = recording.durationMs
     store.setState({ noteId: recording.noteId, recordingId: recording.id })
-    if (!shouldPlay || !canPlay() || positionMs >= durationMs) return stopAt(positionMs)
+    const positionMs = clampNumber(position.audioOffsetMs, 0, getDurationMs())
+    if (!shouldPlay || !canPlay() || positionMs >= getDurationMs()) return stopAt(positionMs)
     const rate = settings.store.getState().playbackRate
     const completion = transport.updateTarget({ filePath: recording.filePath, positionMs, rate })
     store.setState({ isPlaying: true })
@@ -88,7 +92,7 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
 
   /** Moves within the selected recording, synchronously. Playback goes on if it is running. */
   function seekToOffset(offsetMs: number): Promise<void> {
-    if (offsetMs >= durationMs) return stopAt(durationMs)
+    if (offsetMs >= getDurationMs()) return stopAt(getDurationMs())
     return transport.updateTarget({ positionMs: Math.max(0, offsetMs) })
   }
 
@@ -97,7 +101,7 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
   }
 
   function closePlayer(): Promise<void> {
-    durationMs = 0
+    storedDurationMs = 0
     return stopAt(0, CLOSED_STATE)
   }
 
@@ -114,6 +118,7 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
 
   return {
     store,
+    getDurationMs,
     getPositionMs: transport.getPositionMs,
     subscribeToPosition: transport.subscribeToPosition,
     /** Selects the recording and moves to the position. Playback goes on if it is running. */
@@ -121,15 +126,17 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
       loadPosition(position, store.getState().isPlaying),
     /** A recorder that is capturing pauses until playback stops. */
     playFrom: (position: AudioPosition): Promise<void> => loadPosition(position, true),
-    /** Returns where Play starts: the current position, or 0 at the end of the recording. */
-    getResumePosition(): AudioPosition | null {
+    /** Plays from the current position, or from 0 at the end of the recording. */
+    async playSelection(): Promise<void> {
       const { recordingId } = store.getState()
       const positionMs = transport.getPositionMs()
-      if (recordingId === null) return null
-      return { recordingId, audioOffsetMs: positionMs < durationMs ? positionMs : 0 }
+      const audioOffsetMs = positionMs < getDurationMs() ? positionMs : 0
+      if (pendingPosition) await loadPosition(pendingPosition, true)
+      else if (recordingId !== null) await loadPosition({ recordingId, audioOffsetMs }, true)
     },
     seekToOffset,
-    skipBy: (deltaMs: number): Promise<void> => seekToOffset(transport.getPositionMs() + deltaMs),
+    skipAudio: (direction: 1 | -1): Promise<void> =>
+      seekToOffset(transport.getPositionMs() + direction * SKIP_SECONDS * 1000),
     pausePlayback,
     setPlaybackRate(playbackRate: number): Promise<void> {
       settings.updateSettings({ playbackRate })

@@ -109,6 +109,13 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     if (store.getState().isPausedForPlayback) void resumeRecording()
   }
 
+  /** Resolves once the microphone is released. Finalization goes on in the background. */
+  async function stopCapture(): Promise<void> {
+    await waitForState(store, () => !hasStatus('starting', 'stopping'))
+    endRecording('stopped')
+    await waitForState(store, () => !hasStatus('stopping'))
+  }
+
   /** Resolves once no ended recording is still having its file replaced. */
   function waitForFinalization(): Promise<void> {
     return waitForState(store, ({ status }) => status !== 'stopping').then(() =>
@@ -137,10 +144,10 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     pauseForPlayback: (): Promise<void> => pauseCapture(true),
     resumeRecording,
     resumeAfterPlayback,
+    stopCapture,
     /** Resolves once the microphone is released and the recording is finalized. */
     async stopRecording(): Promise<void> {
-      await waitForState(store, () => !hasStatus('starting', 'stopping'))
-      endRecording('stopped')
+      await stopCapture()
       await waitForFinalization()
     },
     waitForFinalization,

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+import { Touchable } from '@/components/Touchable'
+import { Typography } from '@/components/Typography'
+import { useNoteSession } from '@/features/notes/session/useNoteSession'
+import { getPageList } from '@/features/pages/stores/pageList'
+import { radii, spacing } from '@/theme/tokens'
+import { formatDuration } from '@/utils/formatDuration'
+import type { Idea } from '../types'
+import { describeIdea } from '../utils/describeIdea'
+
+/** The height of a row that has either handwriting or a label. */
+export const IDEA_ROW_HEIGHT = 74
+
+export function IdeaRow({ idea, onPress }: { idea: Idea; onPress: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const pageIndex = useStore(getPageList(useNoteSession()).store, ({ pages }) =>
+    pages.findIndex(({ id }) => id === idea.pageId)
+  )
+  return (
+    <Touchable
+      aria-label={describeIdea(idea, t)}
+      testID="idea-row"
+      style={styles.row}
+      onPress={onPress}
+    >
+      <Typography variant="caption" color="textSecondary" isTabular>
+        <Typography variant="captionStrong" color="actionText" isTabular>
+          {formatDuration(idea.audioOffsetMs)}
+        </Typography>
+        {` · ${t('recording.ideas.page', { number: pageIndex + 1 })}`}
+      </Typography>
+      {idea.label !== null && <Typography variant="label">{idea.label}</Typography>}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: IDEA_ROW_HEIGHT,
+    padding: spacing.sm,
+    borderRadius: radii.row,
+  },
+})

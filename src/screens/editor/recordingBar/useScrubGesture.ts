@@ -1,0 +1,52 @@
+import { use, useRef, useState, type RefObject } from 'react'
+import type { GestureResponderEvent, View, ViewProps } from 'react-native'
+import { PressGuardContext } from '@/components/PressGuardContext'
+import { clampNumber } from '@/utils/clampNumber'
+
+/** A touch that starts on a marker becomes a drag after this many points. */
+const DRAG_THRESHOLD = 8
+
+interface ScrubGestureOptions {
+  trackRef: RefObject<View | null>
+  isEnabled: boolean
+  /** Receives the touch's position along the track, 0 to 1. */
+  onScrub: (fraction: number) => void
+}
+
+/** Uses the responder system, which can take a drag over from a marker and passes touches to the palm guard. */
+export function useScrubGesture({ trackRef, isEnabled, onScrub }: ScrubGestureOptions): {
+  isScrubbing: boolean
+  responderProps: ViewProps
+} {
+  const isPressAllowed = use(PressGuardContext)
+  const startPageX = useRef<number | null>(null)
+  const [isScrubbing, setIsScrubbing] = useState(false)
+
+  function scrubToTouch({ nativeEvent: { pageX } }: GestureResponderEvent): void {
+    trackRef.current?.measure((_x, _y, width, _height, trackPageX) =>
+      onScrub(clampNumber((pageX - trackPageX) / width, 0, 1))
+    )
+  }
+
+  return {
+    isScrubbing,
+    responderProps: {
+      onStartShouldSetResponderCapture(event) {
+        const isAccepted = isEnabled && (isPressAllowed?.(event) ?? true)
+        startPageX.current = isAccepted ? event.nativeEvent.pageX : null
+        return false
+      },
+      onStartShouldSetResponder: () => startPageX.current !== null,
+      onMoveShouldSetResponderCapture: ({ nativeEvent: { pageX } }) =>
+        startPageX.current !== null && Math.abs(pageX - startPageX.current) > DRAG_THRESHOLD,
+      onResponderTerminationRequest: () => false,
+      onResponderGrant(event) {
+        setIsScrubbing(true)
+        scrubToTouch(event)
+      },
+      onResponderMove: scrubToTouch,
+      onResponderRelease: () => setIsScrubbing(false),
+      onResponderTerminate: () => setIsScrubbing(false),
+    },
+  }
+}
