@@ -12,6 +12,7 @@ import { isFingerDrawingEnabled } from '@/features/settings/utils/settingsSchema
 import about from '@/generated/about.json'
 import type { ScreenProps } from '@/navigation/types'
 import { useRuntime } from '@/runtime/useRuntime'
+import { BackupRows } from './settings/BackupRows'
 import { LanguageRow } from './settings/LanguageRow'
 import { SettingsLayout, settingsStyles } from './settings/SettingsLayout'
 import { SettingsSection } from './settings/SettingsSection'
@@ -57,6 +58,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             value={settings.isLeftHanded}
             onValueChange={(isLeftHanded) => updateSettings({ isLeftHanded })}
           />
+        </SettingsSection>
+        <SettingsSection title={t('settings.sections.backup')}>
+          <BackupRows />
         </SettingsSection>
         <SettingsSection title={t('settings.sections.storage')}>
           <StorageUsageRows />

@@ -18,3 +18,12 @@ export class CancellationError extends Error {
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancellationError()
 }
+
+/** Returns the options for a step that covers the progress range from `start` to `end`. */
+export function scaleProgress(
+  { signal, onProgress }: OperationOptions,
+  start: number,
+  end: number
+): OperationOptions {
+  return { signal, onProgress: (fraction) => onProgress?.(start + fraction * (end - start)) }
+}

@@ -1,7 +1,9 @@
 import type { i18n as I18n } from 'i18next'
+import { getPurger } from '@/features/deletion/stores/purger'
 import { getPdfTextIndexer } from '@/features/documents/stores/pdfTextIndexer'
 import { getLock } from '@/features/lock/stores/lock'
 import { getSettings } from '@/features/settings/stores/settings'
+import { getTranscriptionQueue } from '@/features/transcripts/stores/transcriptionQueue'
 import { createRuntime } from '@/runtime/createRuntime'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Services } from '@/services/Services'
@@ -21,5 +23,7 @@ export async function launchApp(services: Services, i18n: I18n): Promise<Runtime
   getLock(runtime)
   await runStartupRecovery(runtime)
   void getPdfTextIndexer(runtime).resumeIndexing()
+  getTranscriptionQueue(runtime)
+  void getPurger(runtime).runPurge()
   return runtime
 }

@@ -2,6 +2,7 @@ import { deleteOrphanedFiles, deleteUnreferencedAssets } from '@/database/assets
 import { recoverInterruptedRecordings } from '@/features/recordings/api/recoverInterruptedRecordings'
 import type { Runtime } from '@/runtime/Runtime'
 import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
+import { rollBackRestore } from './rollBackRestore'
 
 /**
  * Completes what the previous launch left unfinished. It runs before any screen, so no import is
@@ -14,6 +15,7 @@ export async function runStartupRecovery(runtime: Runtime): Promise<void> {
     // First, since it can free the space that the other steps need.
     () => fileStore.deletePath(TEMPORARY_DIRECTORY),
     () => recoverInterruptedRecordings(runtime),
+    () => rollBackRestore(runtime),
     () => deleteUnreferencedAssets(database, fileStore),
     () => deleteOrphanedFiles(database, fileStore),
   ]

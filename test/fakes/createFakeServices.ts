@@ -1,4 +1,5 @@
 import { systemClock } from '@/services/Clock'
+import { createArchiver } from '../../dev/archive/createArchiver'
 import { createFakeAppLifecycle } from './createFakeAppLifecycle'
 import { createFakeAudioEngine } from './createFakeAudioEngine'
 import { createFakeAuthenticator } from './createFakeAuthenticator'
@@ -20,6 +21,7 @@ export function createFakeServices() {
   return {
     disk,
     appLifecycle: createFakeAppLifecycle(),
+    archiver: createArchiver(fileStore),
     audioEngine: createFakeAudioEngine(fileStore),
     authenticator: createFakeAuthenticator(),
     clock: systemClock,

@@ -2,6 +2,7 @@ import { inkTables } from './version1/inkTables'
 import { libraryTables } from './version1/libraryTables'
 import { pageTables } from './version1/pageTables'
 import { recordingTables } from './version1/recordingTables'
+import { restoreTables } from './version1/restoreTables'
 import { searchTables } from './version1/searchTables'
 import { transcriptTables } from './version1/transcriptTables'
 
@@ -17,5 +18,6 @@ export const MIGRATIONS: readonly Migration[] = [
     ...inkTables,
     ...transcriptTables,
     ...searchTables,
+    ...restoreTables,
   ],
 ]

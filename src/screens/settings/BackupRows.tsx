@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListRow } from '@/components/ListRow'
+import { useLongOperation } from '@/components/useLongOperation'
+import {
+  RestorePasswordDialog,
+  type RestorePasswordDialogProps,
+} from '@/features/backups/components/RestorePasswordDialog'
+import { useBackup } from '@/features/backups/hooks/useBackup'
+import { reportBackupError } from '@/features/backups/utils/reportBackupError'
+import { useSetting } from '@/features/settings/hooks/useSetting'
+import { useRuntime } from '@/runtime/useRuntime'
+import { restoreBackup } from '@/workflows/restoreBackup'
+
+export function BackupRows(): ReactElement {
+  const { t } = useTranslation()
+  const runtime = useRuntime()
+  const lastBackupAt = useSetting((settings) => settings.lastBackupAt)
+  const { startBackup, backupDialog } = useBackup(null)
+  const { runOperation, progressDialog } = useLongOperation()
+  const [passwordRequest, setPasswordRequest] = useState<RestorePasswordDialogProps | null>(null)
+
+  function requestPassword(wasRejected: boolean): Promise<string | null> {
+    return new Promise<string | null>((onAnswer) =>
+      setPasswordRequest({ wasRejected, onAnswer })
+    ).finally(() => setPasswordRequest(null))
+  }
+
+  async function startRestore(): Promise<void> {
+    try {
+      const { addedCount, copyCount, skippedCount } = await restoreBackup(runtime, {
+        runOperation,
+        requestPassword,
+      })
+      const details = [
+        copyCount > 0 && t('backup.summary.copies', { count: copyCount }),
+        skippedCount > 0 && t('backup.summary.skipped', { count: skippedCount }),
+      ]
+      runtime.notices.showNotice({
+        tone: 'info',
+        message: t('backup.summary.restored', { count: addedCount + copyCount }),
+        detail: details.filter(Boolean).join(' '),
+      })
+    } catch (error) {
+      reportBackupError(runtime, error, t('backup.restoreFailed'))
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="archive"
+        title={t('backup.backUpLibrary')}
+        caption={
+          lastBackupAt === null
+            ? t('backup.neverBackedUp')
+            : t('backup.lastBackup', { date: new Date(lastBackupAt) })
+        }
+        onPress={startBackup}
+      />
+      <ListRow
+        icon="archive-restore"
+        title={t('backup.restoreFromBackup')}
+        caption={t('backup.restoreCaption')}
+        onPress={startRestore}
+      />
+      {backupDialog}
+      {progressDialog}
+      {passwordRequest && <RestorePasswordDialog {...passwordRequest} />}
+    </>
+  )
+}

@@ -1,0 +1,42 @@
+import { extractBackup, type RestorePrompts } from '@/features/backups/api/extractBackup'
+import { importBackup, type RestoreSummary } from '@/features/backups/api/importBackup'
+import { runInTemporaryDirectory } from '@/features/backups/api/workspace'
+import { getPdfTextIndexer } from '@/features/documents/stores/pdfTextIndexer'
+import { getLock } from '@/features/lock/stores/lock'
+import type { Runtime } from '@/runtime/Runtime'
+import { CancellationError } from '@/utils/cancellation'
+import { rollBackRestore } from './rollBackRestore'
+
+/** Asks for a backup file and adds its notes to the library, all or none. */
+export async function restoreBackup(
+  runtime: Runtime,
+  prompts: RestorePrompts
+): Promise<RestoreSummary> {
+  const { filePicker, fileStore } = runtime.services
+  const pickResult = await filePicker.pickFile('backup')
+  if (pickResult.status === 'cancelled') throw new CancellationError()
+  if (pickResult.status !== 'picked')
+    throw new Error(`pickFile returned status ${pickResult.status}`)
+  await getLock(runtime).waitUntilUnlocked()
+
+  return runInTemporaryDirectory(fileStore, async (directory) => {
+    const backup = await extractBackup(runtime, pickResult.path, directory, prompts).finally(() =>
+      fileStore.deletePath(pickResult.path)
+    )
+    const summary = await prompts.runOperation(
+      runtime.i18n.t('backup.restoring'),
+      async (options) => {
+        // An earlier rollback can have failed, and this restore's last batch clears the whole journal.
+        await rollBackRestore(runtime)
+        try {
+          return await importBackup(runtime, backup, options)
+        } catch (error) {
+          await rollBackRestore(runtime)
+          throw error
+        }
+      }
+    )
+    void getPdfTextIndexer(runtime).resumeIndexing()
+    return summary
+  })
+}
