@@ -1,0 +1,3 @@
+<resources>
+    <color name="splash_background">#141821</color>
+</resources>
