@@ -20,7 +20,8 @@ export function AppShell({ runtime }: { runtime: Runtime }): ReactElement {
           <ContentHiddenContext value={isHidden}>
             <RootNavigator />
           </ContentHiddenContext>
-          {isHidden ? <LockScreen /> : <NoticeStack />}
+          {isHidden && <LockScreen />}
+          <NoticeStack isContentHidden={isHidden} />
         </CrashBoundary>
       </QueryClientProvider>
     </RuntimeContext>

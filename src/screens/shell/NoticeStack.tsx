@@ -8,6 +8,7 @@ import type { Notice } from '@/runtime/createNotices'
 import { useRuntime } from '@/runtime/useRuntime'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { spacing } from '@/theme/tokens'
+import { LiveRecordingPill } from '../editor/recordingBar/LiveRecordingPill'
 
 const INFO_NOTICE_TIMEOUT_MS = 8000
 const MAX_VISIBLE_NOTICE_COUNT = 3
@@ -59,15 +60,25 @@ function UnsavedChangesNotice(): ReactElement | null {
   )
 }
 
-export function NoticeStack(): ReactElement {
-  const { bottom } = useSafeAreaInsets()
+function NoticeList(): ReactElement {
   const notices = useStore(useRuntime().notices.store, (state) => state.notices)
   return (
-    <View style={[useStyles().stack, { bottom }]}>
+    <>
       {notices.slice(-MAX_VISIBLE_NOTICE_COUNT).map((notice) => (
         <DismissibleNotice key={notice.id} notice={notice} />
       ))}
       <UnsavedChangesNotice />
+    </>
+  )
+}
+
+/** The recording pill shows no note content, so it stays visible above the Lock screen. */
+export function NoticeStack({ isContentHidden }: { isContentHidden: boolean }): ReactElement {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <View style={[useStyles().stack, { bottom }]}>
+      {!isContentHidden && <NoticeList />}
+      <LiveRecordingPill />
     </View>
   )
 }
