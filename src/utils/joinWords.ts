@@ -5,9 +5,9 @@ export const UNSPACED_CHARACTER_PATTERN =
 const UNSPACED_START = new RegExp(`^${UNSPACED_CHARACTER_PATTERN}`)
 const UNSPACED_END = new RegExp(`${UNSPACED_CHARACTER_PATTERN}$`)
 
-/** No space next to Chinese or Japanese text, or next to an empty string. */
+/** No space next to Chinese or Japanese text or an empty word, or before a word that has its own. */
 export function getWordSeparator(previousWord: string, nextWord: string): '' | ' ' {
-  if (previousWord === '' || nextWord === '') return ''
+  if (previousWord === '' || nextWord === '' || nextWord[0] === ' ') return ''
   return UNSPACED_START.test(nextWord) || UNSPACED_END.test(previousWord.slice(-2)) ? '' : ' '
 }
 

@@ -15,20 +15,21 @@ test.each([
   ['|', 'back again', 'back again|'],
   ['我们|讨论|鱼蒜|问题', '我们讨论预算问题', '我们|讨论|预算|问题'],
   ['新しい|アイパッド|を', '新しいiPad Proを', '新しい|iPad Pro|を'],
+  ['用|iPad|写', '用 iPad 写', '用| iPad| 写'],
+  ['用| iPad| 写', '用iPad写', '用|iPad|写'],
 ])('aligns %s with %j', (words, correctedText, expectedWords) => {
   expect(alignCorrection(words.split('|'), correctedText).join('|')).toBe(expectedWords)
 })
 
 test('the words always read as the corrected text', () => {
   const word = fc.constantFrom('a', 'A.', 'b', 'c++', '?', '预算', '问', 'שלום', '👩‍🔬')
-  const property = fc.property(
-    fc.array(word, { minLength: 1 }),
-    fc.array(word),
-    (words, typedWords) => {
-      const alignedWords = alignCorrection(words, joinWords(typedWords))
-      expect(alignedWords).toHaveLength(words.length)
-      expect(joinWords(alignedWords)).toBe(joinWords(typedWords))
-    }
-  )
+  const typedText = fc
+    .array(fc.tuple(word, fc.constantFrom('', ' ')))
+    .map((parts) => parts.flat().join('').trim())
+  const property = fc.property(fc.array(word, { minLength: 1 }), typedText, (words, text) => {
+    const alignedWords = alignCorrection(words, text)
+    expect(alignedWords).toHaveLength(words.length)
+    expect(joinWords(alignedWords)).toBe(text)
+  })
   fc.assert(property, { seed: 7 })
 })

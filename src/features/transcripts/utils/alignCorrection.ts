@@ -1,4 +1,4 @@
-import { UNSPACED_CHARACTER_PATTERN } from '@/utils/joinWords'
+import { getWordSeparator, UNSPACED_CHARACTER_PATTERN } from '@/utils/joinWords'
 import { normalizeTitle } from '@/utils/normalizeTitle'
 import { getComparisonKey } from './punctuation'
 
@@ -30,6 +30,17 @@ function findCommonSubsequence(first: string[], second: string[]): [number, numb
     else column++
   }
   return pairs
+}
+
+/** A leading space stays only where `joinWords` would add none, such as beside Chinese text. */
+function removeImpliedSpaces(texts: readonly string[]): string[] {
+  let previousText = ''
+  return texts.map((text) => {
+    const word = text.trimStart()
+    const isSpaceImplied = getWordSeparator(previousText, word) === ' '
+    previousText = word || previousText
+    return isSpaceImplied ? word : text
+  })
 }
 
 /**
@@ -66,7 +77,7 @@ export function alignCorrection(wordTexts: readonly string[], correctedText: str
     newStart = newEnd + 1
   }
   // A word that only normalization has changed is not a correction.
-  return alignedTexts.map((text, index) =>
-    text.trim() === normalizeTitle(wordTexts[index]) ? wordTexts[index] : text.trim()
+  return removeImpliedSpaces(alignedTexts).map((text, index) =>
+    text === normalizeTitle(wordTexts[index]) ? wordTexts[index].trimStart() : text
   )
 }
