@@ -10,12 +10,15 @@ export interface RecordingFile {
   filePath: FilePath
 }
 
-export interface Recording extends RecordingFile {
-  startedAt: number
-  /** While the recording is open, its position at the latest pause. */
-  durationMs: number
+export interface RecordingOutcome {
   state: RecordingState
   failureReason: RecordingFailureReason | null
+}
+
+export interface Recording extends RecordingFile, RecordingOutcome {
+  startedAt: number
+  /** While the recording is open, a recent position. */
+  durationMs: number
   language: string
   transcriptState: TranscriptState
   transcriptFailureReason: string | null

@@ -13,7 +13,11 @@ export async function listIdeas({ database }: Runtime, noteId: number): Promise<
     WITH note_recordings AS (SELECT id FROM recordings WHERE note_id = ${noteId}),
     starts AS MATERIALIZED (
       SELECT id, recording_id, idea_index, page_id, audio_offset_ms,
-        (min_x + max_x) / 2 AS x, (min_y + max_y) / 2 AS y
+        (min_x + max_x) / 2 AS x, (min_y + max_y) / 2 AS y,
+        -- Ideas written during one pause share an offset, hence GROUPS.
+        first_value(audio_offset_ms) OVER (
+          PARTITION BY recording_id ORDER BY audio_offset_ms GROUPS BETWEEN 1 FOLLOWING AND 1 FOLLOWING
+        ) AS end_ms
       FROM strokes WHERE is_idea_start = 1 AND recording_id IN note_recordings
     ),
     labels AS MATERIALIZED (SELECT * FROM idea_labels WHERE recording_id IN note_recordings)
@@ -21,6 +25,7 @@ export async function listIdeas({ database }: Runtime, noteId: number): Promise<
       'key', concat(starts.id, ':', iif(starts.id IS NULL, labels.id, NULL)),
       'recordingId', recording_id,
       'audioOffsetMs', ifnull(starts.audio_offset_ms, labels.audio_offset_ms),
+      'endMs', end_ms,
       'pageId', ifnull(starts.page_id, labels.page_id),
       'ideaIndex', starts.idea_index,
       'labelId', labels.id,

@@ -129,7 +129,9 @@ const IdeaListItem = memo(function IdeaListItem({
         </Typography>
       )}
       <View style={[styles.item, isCurrent && styles.currentItem]}>
-        <IdeaRow idea={idea} onPress={() => playIdea(session, idea)} />
+        <View style={styles.container}>
+          <IdeaRow idea={idea} onPress={() => playIdea(session, idea)} />
+        </View>
         <LabelButton idea={idea} />
       </View>
     </>

@@ -10,9 +10,10 @@ import { radii, spacing } from '@/theme/tokens'
 import { formatDuration } from '@/utils/formatDuration'
 import type { Idea } from '../types'
 import { describeIdea } from '../utils/describeIdea'
+import { IdeaHandwriting } from './IdeaHandwriting'
 
-/** The height of a row that has either handwriting or a label. */
-export const IDEA_ROW_HEIGHT = 74
+/** The height of a row with handwriting and no label. */
+export const IDEA_ROW_HEIGHT = 80
 
 export function IdeaRow({ idea, onPress }: { idea: Idea; onPress: () => void }): ReactElement {
   const { t } = useTranslation()
@@ -33,17 +34,14 @@ export function IdeaRow({ idea, onPress }: { idea: Idea; onPress: () => void }):
         {` · ${t('recording.ideas.page', { number: pageIndex + 1 })}`}
       </Typography>
       {idea.label !== null && <Typography variant="label">{idea.label}</Typography>}
+      {idea.ideaIndex !== null && <IdeaHandwriting idea={idea} />}
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
     gap: spacing.xs,
-    minHeight: IDEA_ROW_HEIGHT,
     padding: spacing.sm,
     borderRadius: radii.row,
   },

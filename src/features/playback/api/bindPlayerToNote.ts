@@ -1,6 +1,7 @@
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { listRecordings } from '@/features/recordings/api/listRecordings'
 import { getRecorder } from '@/features/recordings/stores/recorder'
+import { isRecordingClosed } from '@/features/recordings/utils/isRecordingClosed'
 import type { AudioPosition } from '@/types/entities'
 import type { Unsubscribe } from '@/utils/createEmitter'
 import { getAutoScroll } from '../stores/autoScroll'
@@ -31,7 +32,7 @@ export function bindPlayerToNote(
     const { recordingId } = player.store.getState()
     if (!isBound || pendingSelectionCount > 0) return
     if (recordings.some(({ id }) => id === recordingId)) return
-    const latest = recordings.filter(({ state }) => state !== 'recording').pop()
+    const latest = recordings.filter(isRecordingClosed).pop()
     if (latest) await selectPosition({ recordingId: latest.id, audioOffsetMs: 0 })
     else if (recordingId !== null) await player.closePlayer()
   }

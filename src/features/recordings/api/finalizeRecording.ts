@@ -1,29 +1,25 @@
-import type { Selectable } from 'kysely'
 import { createAssetPath } from '@/database/filePaths'
-import type { Tables } from '@/database/tables/Tables'
 import type { Runtime } from '@/runtime/Runtime'
-import type { EndCause, RecordingFile } from '../types'
+import type { EndCause, RecordingFile, RecordingOutcome } from '../types'
 import { discardEmptyRecording } from './discardEmptyRecording'
 import { updateRecording } from './updateRecording'
 
-type Outcome = Pick<Selectable<Tables['recordings']>, 'state' | 'failure_reason'>
-
-export const OUTCOMES_BY_END_CAUSE: Record<EndCause, Outcome> = {
-  stopped: { state: 'finished', failure_reason: null },
-  durationLimit: { state: 'finished', failure_reason: null },
-  interrupted: { state: 'finished', failure_reason: 'interrupted' },
-  stalled: { state: 'finished', failure_reason: 'interrupted' },
-  terminated: { state: 'finished', failure_reason: 'terminated' },
-  storageLow: { state: 'finished', failure_reason: 'storageFull' },
-  storageFull: { state: 'failed', failure_reason: 'storageFull' },
-  writeFailed: { state: 'failed', failure_reason: 'writeFailed' },
+export const OUTCOMES_BY_END_CAUSE: Record<EndCause, RecordingOutcome> = {
+  stopped: { state: 'finished', failureReason: null },
+  durationLimit: { state: 'finished', failureReason: null },
+  interrupted: { state: 'finished', failureReason: 'interrupted' },
+  stalled: { state: 'finished', failureReason: 'interrupted' },
+  terminated: { state: 'finished', failureReason: 'terminated' },
+  storageLow: { state: 'finished', failureReason: 'storageFull' },
+  storageFull: { state: 'failed', failureReason: 'storageFull' },
+  writeFailed: { state: 'failed', failureReason: 'writeFailed' },
 }
 
 /** Points the rows at a finalized copy of the capture file. Resolves to false if it has no audio. */
 async function commitFinalizedFile(
   { database, services: { audioEngine, fileStore } }: Runtime,
   recording: RecordingFile,
-  outcome: Outcome
+  outcome: RecordingOutcome
 ): Promise<boolean> {
   const outputPath = createAssetPath(audioEngine.format.finalExtension)
   try {
@@ -39,7 +35,12 @@ async function commitFinalizedFile(
           .where('id', '=', recording.assetId),
         database.query
           .updateTable('recordings')
-          .set({ ...outcome, duration_ms: Math.round(durationMs), needs_finalization: 0 })
+          .set({
+            state: outcome.state,
+            failure_reason: outcome.failureReason,
+            duration_ms: Math.round(durationMs),
+            needs_finalization: 0,
+          })
           .where('id', '=', recording.id),
       ],
       { mode: 'once', topics: ['recordings', 'notes'] }
@@ -59,7 +60,7 @@ async function commitFinalizedFile(
 export async function finalizeRecording(
   runtime: Runtime,
   recording: RecordingFile,
-  outcome: Outcome,
+  outcome: RecordingOutcome,
   estimatedDurationMs: number
 ): Promise<boolean> {
   const { database, services } = runtime
@@ -68,8 +69,7 @@ export async function finalizeRecording(
   try {
     hasAudio = captureByteSize > 0 && (await commitFinalizedFile(runtime, recording, outcome))
   } catch {
-    const changes = { ...outcome, duration_ms: Math.round(estimatedDurationMs) }
-    updateRecording(runtime, recording, changes, [
+    updateRecording(runtime, recording, { ...outcome, durationMs: estimatedDurationMs }, [
       database.query
         .updateTable('assets')
         .set({ byte_size: captureByteSize })

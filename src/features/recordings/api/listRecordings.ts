@@ -2,13 +2,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Runtime } from '@/runtime/Runtime'
 import { useRuntime } from '@/runtime/useRuntime'
 import type { Recording } from '../types'
+import { getPendingUpdates } from './updateRecording'
 
-function selectRecordings(
-  { database }: Runtime,
+async function selectRecordings(
+  runtime: Runtime,
   column: 'recordings.id' | 'note_id' | 'needs_finalization',
   value: number
 ): Promise<Recording[]> {
-  return database.query
+  const rows = await runtime.database.query
     .selectFrom('recordings')
     .innerJoin('assets', 'assets.id', 'recordings.asset_id')
     .select([
@@ -27,6 +28,7 @@ function selectRecordings(
     .where(column, '=', value)
     .orderBy('recordings.id')
     .execute()
+  return rows.map((row) => ({ ...row, ...getPendingUpdates(runtime).get(row.id) }))
 }
 
 /** Returns the note's recordings, oldest first, an open one included. */

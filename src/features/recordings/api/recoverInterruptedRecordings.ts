@@ -1,4 +1,5 @@
 import type { Runtime } from '@/runtime/Runtime'
+import { isRecordingClosed } from '../utils/isRecordingClosed'
 import { finalizeRecording, OUTCOMES_BY_END_CAUSE } from './finalizeRecording'
 import { listUnfinalizedRecordings } from './listRecordings'
 
@@ -10,10 +11,10 @@ export async function recoverInterruptedRecordings(runtime: Runtime): Promise<vo
   const { notices, i18n } = runtime
   let recoveredCount = 0
   for (const recording of await listUnfinalizedRecordings(runtime)) {
-    const wasOpen = recording.state === 'recording' || recording.state === 'paused'
+    const wasOpen = !isRecordingClosed(recording)
     const outcome = wasOpen
       ? OUTCOMES_BY_END_CAUSE.terminated
-      : { state: recording.state, failure_reason: recording.failureReason }
+      : { state: recording.state, failureReason: recording.failureReason }
     try {
       const hasAudio = await finalizeRecording(runtime, recording, outcome, recording.durationMs)
       if (hasAudio && wasOpen) recoveredCount++

@@ -1,21 +1,40 @@
-import type { Updateable } from 'kysely'
 import type { Statement } from '@/database/statements'
-import type { Tables } from '@/database/tables/Tables'
 import type { Runtime } from '@/runtime/Runtime'
-import type { RecordingFile } from '../types'
+import { memoizeByScope } from '@/utils/memoizeByScope'
+import type { RecordingFile, RecordingOutcome } from '../types'
 
-/** Queues the update without waiting for it: on a full disk it commits only once there is space. */
+interface RecordingUpdate extends RecordingOutcome {
+  durationMs: number
+}
+
+/** Updates that have not committed, by recording id. Reads apply them, so partial audio plays on a full disk. */
+export const getPendingUpdates = memoizeByScope(
+  (_runtime: Runtime) => new Map<number, RecordingUpdate>()
+)
+
+/** Queues the update without waiting for it, since on a full disk it commits only once there is space. */
 export function updateRecording(
-  { database, notices, i18n }: Runtime,
-  recording: RecordingFile,
-  changes: Updateable<Tables['recordings']>,
+  runtime: Runtime,
+  { id, noteId }: RecordingFile,
+  update: RecordingUpdate,
   otherStatements: readonly Statement[] = []
 ): void {
-  const update = database.query
+  const { database, queryClient, notices, i18n } = runtime
+  const pendingUpdates = getPendingUpdates(runtime)
+  const statement = database.query
     .updateTable('recordings')
-    .set(changes)
-    .where('id', '=', recording.id)
+    .set({
+      state: update.state,
+      failure_reason: update.failureReason,
+      duration_ms: Math.round(update.durationMs),
+    })
+    .where('id', '=', id)
+  pendingUpdates.set(id, update)
+  void queryClient.invalidateQueries({ queryKey: ['recordings', 'list', noteId] })
   database
-    .commitBatch([update, ...otherStatements], { noteId: recording.noteId, topics: ['recordings'] })
+    .commitBatch([statement, ...otherStatements], { noteId, topics: ['recordings'] })
     .catch((error) => notices.reportError(error, i18n.t('common.saveFailed')))
+    .finally(() => {
+      if (pendingUpdates.get(id) === update) pendingUpdates.delete(id)
+    })
 }

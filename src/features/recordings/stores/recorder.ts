@@ -15,7 +15,7 @@ import { getAudioQueue } from './audioQueue'
 import { createCaptureMonitor } from './createCaptureMonitor'
 
 /** The stored duration stands in for the file's if a recovered file cannot be finalized. */
-const DURATION_CHECKPOINT_INTERVAL_MS = 60_000
+const DURATION_CHECKPOINT_INTERVAL_MS = 10_000
 
 export interface RecorderState {
   /** `resuming` lasts until the engine reports a position past the pause. */
@@ -45,10 +45,11 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     return statuses.includes(store.getState().status)
   }
 
-  function saveState(state: 'recording' | 'paused', positionMs: number): void {
+  function saveState(state: 'recording' | 'paused', durationMs: number): void {
     const { openRecording } = store.getState()
-    checkpointMs = Math.round(positionMs)
-    if (openRecording) updateRecording(runtime, openRecording, { state, duration_ms: checkpointMs })
+    if (!openRecording) return
+    checkpointMs = durationMs
+    updateRecording(runtime, openRecording, { state, durationMs, failureReason: null })
   }
 
   function handleAdvance(positionMs: number): void {

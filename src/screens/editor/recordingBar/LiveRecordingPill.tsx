@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconButton } from '@/components/IconButton'
 import { PressGuardContext } from '@/components/PressGuardContext'
-import { getPalmGuard } from '@/features/canvas/stores/palmGuard'
+import { usePressGuard } from '@/features/canvas/hooks/usePressGuard'
 import { getLock, isContentHidden } from '@/features/lock/stores/lock'
 import { CaptureStatus } from '@/features/recordings/components/CaptureStatus'
 import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
@@ -20,13 +20,14 @@ export function LiveRecordingPill(): ReactElement | null {
   const styles = useStyles()
   const runtime = useRuntime()
   const recorder = getRecorder(runtime)
+  const pressGuard = usePressGuard()
   const noteId = useRecorderState(({ openRecording }) => openRecording?.noteId)
   const isPaused = useRecorderState(({ status }) => status === 'paused')
   const hasBar = useStore(getBarVisibility(runtime), (bar) => bar.noteId === noteId)
   const isBarCovered = useStore(getLock(runtime).store, isContentHidden)
   if (noteId === undefined || (hasBar && !isBarCovered)) return null
   return (
-    <PressGuardContext value={getPalmGuard(runtime).isTouchAllowed}>
+    <PressGuardContext value={pressGuard}>
       <View
         role="group"
         aria-label={t('recording.inProgress')}

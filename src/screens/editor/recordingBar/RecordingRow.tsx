@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
 import type { Recording } from '@/features/recordings/types'
+import { isRecordingClosed } from '@/features/recordings/utils/isRecordingClosed'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { radii, spacing } from '@/theme/tokens'
 import { formatDuration } from '@/utils/formatDuration'
@@ -27,8 +28,9 @@ export function RecordingRow({
 }: RecordingRowProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
-  const isSaved = recording.state === 'finished' || recording.state === 'failed'
-  const duration = isSaved ? formatDuration(recording.durationMs) : t('recording.list.saving')
+  const duration = isRecordingClosed(recording)
+    ? formatDuration(recording.durationMs)
+    : t('recording.list.saving')
   return (
     <View testID="recording-row" style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable isSelected={isSelected} style={styles.summary} onPress={onSelect}>
