@@ -10,6 +10,7 @@ const INK_HEIGHT = 32
 /** On white in both colour schemes, as on the page. */
 export function IdeaHandwriting({ idea }: { idea: Idea }): ReactElement {
   const styles = useStyles()
+  const { key, ...ink } = idea
   const [width, setWidth] = useState(0)
   return (
     <View style={styles.paper}>
@@ -17,8 +18,8 @@ export function IdeaHandwriting({ idea }: { idea: Idea }): ReactElement {
         {width > 0 && (
           <InkExcerpt
             // A recycled row must not show its previous idea while this one loads.
-            key={idea.key}
-            {...idea}
+            key={key}
+            {...ink}
             startMs={idea.audioOffsetMs}
             endMs={idea.endMs ?? Infinity}
             width={width}

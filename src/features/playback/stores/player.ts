@@ -96,6 +96,14 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
     return transport.updateTarget({ positionMs: Math.max(0, offsetMs) })
   }
 
+  /** Returns where Play starts: the current position, or 0 at the end of the recording. */
+  function getResumePosition(): AudioPosition | null {
+    const { recordingId } = store.getState()
+    const positionMs = transport.getPositionMs()
+    if (recordingId === null) return null
+    return { recordingId, audioOffsetMs: positionMs < getDurationMs() ? positionMs : 0 }
+  }
+
   function pauseIfBlocked(): void {
     if (store.getState().isPlaying && !canPlay()) void pausePlayback()
   }
@@ -126,13 +134,10 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
       loadPosition(position, store.getState().isPlaying),
     /** A recorder that is capturing pauses until playback stops. */
     playFrom: (position: AudioPosition): Promise<void> => loadPosition(position, true),
-    /** Plays from the current position, or from 0 at the end of the recording. */
+    getResumePosition,
     async playSelection(): Promise<void> {
-      const { recordingId } = store.getState()
-      const positionMs = transport.getPositionMs()
-      const audioOffsetMs = positionMs < getDurationMs() ? positionMs : 0
-      if (pendingPosition) await loadPosition(pendingPosition, true)
-      else if (recordingId !== null) await loadPosition({ recordingId, audioOffsetMs }, true)
+      const position = pendingPosition ?? getResumePosition()
+      if (position) await loadPosition(position, true)
     },
     seekToOffset,
     skipAudio: (direction: 1 | -1): Promise<void> =>
