@@ -1,0 +1,107 @@
+import { numberToString } from '@cantoo/pdf-lib'
+import { PathVerb, Skia, type SkColor } from '@shopify/react-native-skia'
+import { getBoxCorners } from '@/ink/geometry/orientedBox'
+import type { ImageItem, Stroke } from '@/ink/model/pageItems'
+import { GRID_SPACING } from '@/ink/rendering/drawPaper'
+import { getInkColor } from '@/ink/rendering/inkPaint'
+import { buildStrokeOutline } from '@/ink/rendering/strokeOutline'
+import { lightPalette } from '@/theme/palettes'
+import type { InkTool, Page } from '@/types/entities'
+
+// Operators are formatted as text: pdf-lib would allocate one object for each operand. All of them
+// are in the note's page coordinates.
+
+/** Resources that `formatInkStyle` selects by tool name. The blend modes are those of the screen. */
+export const INK_GRAPHICS_STATES: Record<InkTool, { BM: string }> = {
+  pen: { BM: 'Normal' },
+  highlighter: { BM: 'Darken' },
+}
+
+/** Outline coordinates are integers, this many in a point, since integers are shorter and faster to format. */
+const INK_UNIT_COUNT = 25
+
+/** A curve that stays within this many points of its chord is written as a line. */
+const CURVE_TOLERANCE = 0.05
+
+const PAPER_LINE_WIDTH = 0.5
+
+export function formatOperator(operator: string, operands: readonly number[]): string {
+  const numbers = operands.map((operand) => numberToString(Number(operand.toFixed(6))))
+  return `${numbers.join(' ')} ${operator}\n`
+}
+
+function formatColor(operator: 'rg' | 'RG', [red, green, blue]: SkColor): string {
+  return formatOperator(operator, [red, green, blue])
+}
+
+/** The grid, or the line between an imported page and its margin. */
+export function formatPaperLines({ background, width, height, marginWidth }: Page): string {
+  const marginX = width + PAPER_LINE_WIDTH / 2
+  const lines = marginWidth > 0 ? [[marginX, 0, marginX, height]] : []
+  if (background === 'grid') {
+    for (let x = GRID_SPACING; x < width; x += GRID_SPACING) lines.push([x, 0, x, height])
+    for (let y = GRID_SPACING; y < height; y += GRID_SPACING) lines.push([0, y, width, y])
+  }
+  if (lines.length === 0) return ''
+  const path = lines.map(
+    ([startX, startY, ...end]) => formatOperator('m', [startX, startY]) + formatOperator('l', end)
+  )
+  const color = formatColor('RG', Skia.Color(lightPalette.border))
+  return `${color}${formatOperator('w', [PAPER_LINE_WIDTH])}${path.join('')}S\n`
+}
+
+export function formatImage(image: ImageItem, resourceName: string): string {
+  // An image fills the unit square, with its first row at the top.
+  const [topLeft, , bottomRight, { x, y }] = getBoxCorners(image)
+  const matrix = [bottomRight.x - x, bottomRight.y - y, topLeft.x - x, topLeft.y - y, x, y]
+  return `q ${formatOperator('cm', matrix)}/${resourceName} Do Q\n`
+}
+
+/** Precedes the first `formatStroke`. */
+export function formatInkScale(): string {
+  return formatOperator('cm', [1 / INK_UNIT_COUNT, 0, 0, 1 / INK_UNIT_COUNT, 0, 0])
+}
+
+export function formatInkStyle(stroke: Stroke): string {
+  return `/${stroke.tool} gs ${formatColor('rg', getInkColor(stroke))}`
+}
+
+/** Fills the outline that the screen shows. Coordinates are relative to the stroke's bounds, which keeps them short. */
+export function formatStroke(stroke: Stroke): string {
+  const outline = buildStrokeOutline(stroke)
+  if (outline.length === 0) return ''
+  const { minX, minY } = stroke
+  const formatPoint = (x: number, y: number): string =>
+    `${Math.round((x - minX) * INK_UNIT_COUNT)} ${Math.round((y - minY) * INK_UNIT_COUNT)} `
+
+  let path = ''
+  let startX = 0
+  let startY = 0
+  for (const command of outline) {
+    const verb: PathVerb = command[0]
+    const endX = command[command.length - 2]
+    const endY = command[command.length - 1]
+    if (verb === PathVerb.Close) break
+    let operator = verb === PathVerb.Move ? 'm ' : 'l '
+    if (verb === PathVerb.Cubic) {
+      path += formatPoint(command[1], command[2]) + formatPoint(command[3], command[4])
+      operator = 'c '
+    } else if (verb === PathVerb.Quad) {
+      const controlX = command[1]
+      const controlY = command[2]
+      const chordX = endX - startX
+      const chordY = endY - startY
+      // The curve's distance from its chord is half that of the control point.
+      const cross = (controlX - startX) * chordY - (controlY - startY) * chordX
+      if (cross * cross > 4 * CURVE_TOLERANCE ** 2 * (chordX * chordX + chordY * chordY)) {
+        path += formatPoint((startX + 2 * controlX) / 3, (startY + 2 * controlY) / 3)
+        path += formatPoint((endX + 2 * controlX) / 3, (endY + 2 * controlY) / 3)
+        operator = 'c '
+      }
+    }
+    path += formatPoint(endX, endY) + operator
+    startX = endX
+    startY = endY
+  }
+  return `q 1 0 0 1 ${minX * INK_UNIT_COUNT} ${minY * INK_UNIT_COUNT} cm ${path}f Q\n`
+}

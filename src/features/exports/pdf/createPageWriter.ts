@@ -1,0 +1,112 @@
+import { JpegEmbedder, PngEmbedder, type PDFContext, type PDFRef } from '@cantoo/pdf-lib'
+import { getPageContents } from '@/features/drawing/stores/pageContents'
+import type { ImageItem, Stroke } from '@/ink/model/pageItems'
+import { INK_LAYERS } from '@/ink/rendering/inkPaint'
+import type { Runtime } from '@/runtime/Runtime'
+import type { Page } from '@/types/entities'
+import { compressOperators } from './compressOperators'
+import {
+  formatImage,
+  formatInkScale,
+  formatInkStyle,
+  formatOperator,
+  formatPaperLines,
+  formatStroke,
+  INK_GRAPHICS_STATES,
+} from './contentOperators'
+import type { PdfFileWriter } from './createPdfFileWriter'
+import { getPageGeometry, type PageView } from './pageGeometry'
+import { readFileInChunks } from './readFileInChunks'
+import type { CopiedPage } from './source/openSourceDocument'
+
+/** Compression does not yield, so a dense page is written as several content streams. */
+const MAX_STREAM_LENGTH = 64 * 1024
+
+const PNG_FIRST_BYTE = 0x89
+
+type PageWriter = (page: Page, pageRef: PDFRef, background?: CopiedPage) => Promise<void>
+
+function registerStream(context: PDFContext, operators: string): PDFRef {
+  return context.register(context.stream(compressOperators(operators), { Filter: 'FlateDecode' }))
+}
+
+/** Registers `leadingOperators`, then `strokes`, as content streams. */
+function* registerContentStreams(
+  context: PDFContext,
+  leadingOperators: string,
+  strokes: readonly Stroke[]
+): Generator<void, PDFRef[]> {
+  const streamRefs: PDFRef[] = []
+  let operators = leadingOperators + formatInkScale()
+  let previous: Stroke | undefined
+  for (const stroke of strokes) {
+    if (operators.length > MAX_STREAM_LENGTH) {
+      streamRefs.push(registerStream(context, operators))
+      operators = ''
+    }
+    if (stroke.tool !== previous?.tool || stroke.color !== previous.color) {
+      operators += formatInkStyle(stroke)
+    }
+    operators += formatStroke(stroke)
+    previous = stroke
+    yield
+  }
+  return [...streamRefs, registerStream(context, operators)]
+}
+
+/** Returns a function that writes one page: its background, then pictures, then ink. */
+export function createPageWriter(
+  runtime: Runtime,
+  { context, flushObjects }: PdfFileWriter,
+  pageTreeRef: PDFRef,
+  signal: AbortSignal | undefined
+): PageWriter {
+  const imageRefsByAssetId = new Map<number, PDFRef>()
+
+  async function embedImage({ assetId, filePath }: ImageItem): Promise<PDFRef> {
+    const embeddedRef = imageRefsByAssetId.get(assetId)
+    if (embeddedRef) return embeddedRef
+    const bytes = await readFileInChunks(runtime.services.fileStore, filePath, signal)
+    const embedder = await (bytes[0] === PNG_FIRST_BYTE ? PngEmbedder : JpegEmbedder).for(bytes)
+    const ref = await embedder.embedIntoContext(context)
+    imageRefsByAssetId.set(assetId, ref)
+    await flushObjects()
+    return ref
+  }
+
+  return async (page, pageRef, background) => {
+    const { strokes, images } = (await getPageContents(runtime).loadPage(page.id)).listItems()
+    const view: PageView = background ?? { cropBox: [0, 0, page.width, page.height], rotation: 0 }
+    const { matrix, mediaBox } = getPageGeometry(page, view)
+
+    const xObjects: Record<string, PDFRef | undefined> = { background: background?.form }
+    let operators = background ? '/background Do\n' : ''
+    operators += formatOperator('cm', matrix) + formatPaperLines(page)
+    for (const image of images) {
+      const resourceName = `image${image.assetId}`
+      xObjects[resourceName] = await embedImage(image)
+      operators += formatImage(image, resourceName)
+    }
+    const orderedStrokes = INK_LAYERS.flatMap((tool) =>
+      strokes.filter((stroke) => stroke.tool === tool)
+    )
+    const contents = await runtime.scheduler.runTask(
+      registerContentStreams(context, operators, orderedStrokes),
+      { priority: 'visible', signal }
+    )
+
+    context.assign(
+      pageRef,
+      context.obj({
+        Type: 'Page',
+        Parent: pageTreeRef,
+        MediaBox: mediaBox,
+        Rotate: view.rotation,
+        Resources: { XObject: xObjects, ExtGState: INK_GRAPHICS_STATES },
+        Contents: contents,
+        ...background?.entries,
+      })
+    )
+    await flushObjects()
+  }
+}

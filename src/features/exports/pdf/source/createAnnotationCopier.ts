@@ -1,0 +1,104 @@
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFString,
+  type PDFCatalog,
+  type PDFContext,
+  type PDFObject,
+  type PDFPageLeaf,
+  type PDFRef,
+} from '@cantoo/pdf-lib'
+import type { ObjectCopier } from './createObjectCopier'
+import { lookupElements, lookupEntries, lookupPath } from './pdfObjects'
+
+/** Entries that lead to other pages, to their form fields, or to scripts. */
+const OMITTED_KEYS = [
+  'P',
+  'Parent',
+  'Kids',
+  'Popup',
+  'IRT',
+  'Dest',
+  'A',
+  'AA',
+  'PA',
+  'StructParent',
+]
+
+interface AnnotationCopierOptions {
+  catalog: PDFCatalog
+  target: PDFContext
+  copyObject: ObjectCopier
+  /** The reference in `target` of each exported page. */
+  targetPageRefs: ReadonlyMap<PDFObject | undefined, PDFRef>
+}
+
+function decodeDestinationName(name: PDFObject | undefined): string | null {
+  const isName =
+    name instanceof PDFName || name instanceof PDFString || name instanceof PDFHexString
+  return isName ? name.decodeText() : null
+}
+
+function collectNamedDestinations(catalog: PDFCatalog): Map<string | null, PDFObject | undefined> {
+  const destinations = new Map(
+    lookupEntries(lookupPath(catalog, 'Dests')).map(([name, destination]) => [
+      decodeDestinationName(name),
+      destination,
+    ])
+  )
+  const nameTreeNodes = new Set([lookupPath(catalog, 'Names', 'Dests')])
+  for (const node of nameTreeNodes) {
+    for (const child of lookupElements(lookupPath(node, 'Kids'))) nameTreeNodes.add(child)
+    const pairs = lookupElements(lookupPath(node, 'Names'))
+    for (let index = 0; index < pairs.length; index += 2) {
+      destinations.set(decodeDestinationName(pairs[index]), pairs[index + 1])
+    }
+  }
+  return destinations
+}
+
+/** Returns a function that copies a page's annotations. Links are kept if they lead to a URI or to an exported page. */
+export function createAnnotationCopier({
+  catalog,
+  target,
+  copyObject,
+  targetPageRefs,
+}: AnnotationCopierOptions): (page: PDFPageLeaf) => PDFRef[] {
+  const namedDestinations = collectNamedDestinations(catalog)
+
+  function copyDestination(link: PDFDict): PDFArray | null {
+    const entry = lookupPath(link, 'Dest') ?? lookupPath(link, 'A', 'D')
+    const name = decodeDestinationName(entry)
+    const value = name === null ? entry : namedDestinations.get(name)
+    const destination = lookupPath(value, 'D') ?? value
+    if (!(destination instanceof PDFArray)) return null
+    const pageRef = targetPageRefs.get(destination.lookup(0))
+    return pageRef ? target.obj([pageRef, ...destination.asArray().slice(1).map(copyObject)]) : null
+  }
+
+  function copyLinkAction(link: PDFDict): PDFDict | null {
+    const uri = lookupPath(link, 'A', 'URI')
+    if (uri) return target.obj({ S: 'URI', URI: copyObject(uri) })
+    const destination = copyDestination(link)
+    return destination && target.obj({ S: 'GoTo', D: destination })
+  }
+
+  function copyAnnotation(annotation: PDFObject | undefined): PDFRef[] {
+    const subtype = lookupPath(annotation, 'Subtype')
+    if (!(annotation instanceof PDFDict) || subtype === PDFName.of('Popup')) return []
+    const copy = PDFDict.withContext(target)
+    if (subtype === PDFName.of('Link')) {
+      const action = copyLinkAction(annotation)
+      if (!action) return []
+      copy.set(PDFName.of('A'), action)
+    }
+    for (const [key, value] of annotation.entries()) {
+      if (!OMITTED_KEYS.includes(key.decodeText())) copy.set(key, copyObject(value))
+    }
+    return [target.register(copy)]
+  }
+
+  return (page) => lookupElements(lookupPath(page, 'Annots')).flatMap(copyAnnotation)
+}
