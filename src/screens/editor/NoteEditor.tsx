@@ -2,12 +2,17 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PressGuardContext } from '@/components/PressGuardContext'
+import { NoteCanvas } from '@/features/canvas/components/NoteCanvas'
+import { usePressGuard } from '@/features/canvas/hooks/usePressGuard'
 import { getViewport } from '@/features/canvas/stores/viewport'
 import { SelectionActions } from '@/features/drawing/components/SelectionActions'
+import { IdeaMarkers } from '@/features/ideas/components/IdeaMarkers'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { AudioPosition } from '@/types/entities'
 import { EditorPanels } from './panels/EditorPanels'
 import { usePanels } from './panels/usePanels'
+import { RecordingDialogs } from './recordingBar/RecordingDialogs'
+import { usePlaybackSession } from './recordingBar/usePlaybackSession'
 import { EditorToolbar } from './toolbar/EditorToolbar'
 import { getToolbarLayout, SINGLE_ROW_TOOLBAR_HEIGHT } from './toolbar/getToolbarLayout'
 import { useHasRecordingBar } from './toolbar/useHasRecordingBar'
@@ -25,7 +30,7 @@ export function NoteEditor({ audioPosition, onBack }: NoteEditorProps): ReactEle
   const toolbarLayout = getToolbarLayout(editorWidth, useHasRecordingBar())
   const [toolbarHeight, setToolbarHeight] = useState(SINGLE_ROW_TOOLBAR_HEIGHT)
   const panels = usePanels(editorWidth)
-  const onSeek = (): void => void audioPosition
+  const onSeek = usePlaybackSession(audioPosition)
 
   const canvasInsets = useMemo(
     () => ({
@@ -38,11 +43,11 @@ export function NoteEditor({ audioPosition, onBack }: NoteEditorProps): ReactEle
   )
 
   return (
-    <PressGuardContext value={null}>
-      <View style={[styles.controls, canvasInsets]}>
-        <View />
+    <PressGuardContext value={usePressGuard()}>
+      <NoteCanvas insets={canvasInsets}>
+        <IdeaMarkers />
         <SelectionActions sharedViewport={sharedViewport} />
-      </View>
+      </NoteCanvas>
       <View style={[styles.controls, safeArea]}>
         <View
           style={styles.toolbar}
@@ -55,7 +60,7 @@ export function NoteEditor({ audioPosition, onBack }: NoteEditorProps): ReactEle
         </View>
         <EditorPanels panels={panels} hasTitle={!toolbarLayout.hasTitle} onSeek={onSeek} />
       </View>
-      <View />
+      <RecordingDialogs />
     </PressGuardContext>
   )
 }

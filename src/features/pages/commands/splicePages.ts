@@ -4,11 +4,7 @@ import { commitNoteEdit } from '@/features/notes/api/commitNoteEdit'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import type { Page } from '@/types/entities'
 import { memoizeByScope } from '@/utils/memoizeByScope'
-import {
-  buildDeletedPageRelease,
-  buildPageDeletion,
-  buildPageRestoration,
-} from '../api/deletedPageStatements'
+import { buildPageDeletion, buildPageRestoration } from '../api/deletedPageStatements'
 import { buildIndexShift, buildPageInserts } from '../api/pageStatements'
 import { getPageList } from '../stores/pageList'
 
@@ -21,15 +17,8 @@ export interface PageSplice {
   insertedPages: readonly Page[]
 }
 
-/** The pages that an undo or redo can restore. Their rows are released when the note closes. */
-const getDeletedPageIds = memoizeByScope((session: NoteSession) => {
-  const { database, notices } = session.runtime
-  const pageIds = new Set<number>()
-  session.onClose(() => {
-    database.commitBatch(buildDeletedPageRelease([...pageIds])).catch(notices.reportError)
-  })
-  return pageIds
-})
+/** The pages that an undo or redo can restore, by id. */
+export const getDeletedPages = memoizeByScope((_session: NoteSession) => new Map<number, Page>())
 
 function listIds(pages: readonly Page[]): number[] {
   return pages.map((page) => page.id)
@@ -51,14 +40,14 @@ function showSplice(
   session: NoteSession,
   { index, removedPages, insertedPages }: PageSplice
 ): void {
-  const deletedPageIds = getDeletedPageIds(session)
-  for (const page of removedPages) deletedPageIds.add(page.id)
-  for (const page of insertedPages) deletedPageIds.delete(page.id)
+  const deletedPages = getDeletedPages(session)
+  for (const page of removedPages) deletedPages.set(page.id, page)
+  for (const page of insertedPages) deletedPages.delete(page.id)
 
   const { store, showPage } = getPageList(session)
   const pages = [...store.getState().pages]
   pages.splice(index, removedPages.length, ...insertedPages)
-  if (insertedPages.length === 0 && !deletedPageIds.has(store.getState().currentPageId)) {
+  if (insertedPages.length === 0 && !deletedPages.has(store.getState().currentPageId)) {
     return store.setState({ pages })
   }
   const pageId = pages[Math.min(index, pages.length - 1)].id

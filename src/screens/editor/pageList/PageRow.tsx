@@ -7,6 +7,7 @@ import { PopoverMenu } from '@/components/PopoverMenu'
 import { PressGuardContext } from '@/components/PressGuardContext'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
+import { PageThumbnail } from '@/features/canvas/components/PageThumbnail'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { usePageList } from '@/features/pages/hooks/usePageList'
 import { getPageList } from '@/features/pages/stores/pageList'
@@ -57,7 +58,7 @@ export const PageRow = memo(function PageRow({
         }}
       >
         <View style={styles.thumbnail}>
-          <View />
+          <PageThumbnail page={page} width={width} />
         </View>
       </Touchable>
       <View style={styles.caption}>

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
 import { ExportSheet } from '@/features/exports/components/ExportSheet'
+import { IdeaList } from '@/features/ideas/components/IdeaList'
 import { TranscriptPanel } from '@/features/transcripts/components/TranscriptPanel'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
@@ -50,7 +51,7 @@ export function TranscriptTabs({ panel, onSeek }: TranscriptTabsProps): ReactEle
       {selectedTab === 'transcript' ? (
         <TranscriptPanel onSeek={onSeek} onExport={setExportedRecordingId} />
       ) : (
-        <View />
+        <IdeaList />
       )}
       {exportedRecordingId !== null && (
         <ExportSheet

@@ -9,6 +9,8 @@ import { ToolButtons } from '@/features/drawing/components/ToolButtons'
 import { ToolStyleButton } from '@/features/drawing/components/ToolStyleButton'
 import { NoteTitle } from '../NoteTitle'
 import type { Panels } from '../panels/usePanels'
+import { RecordingBar } from '../recordingBar/RecordingBar'
+import { RecordingBarFooter } from '../recordingBar/RecordingBarFooter'
 import type { FoldableItem, ToolbarLayout } from './getToolbarLayout'
 import { MoreMenu } from './MoreMenu'
 import { toolbarStyles } from './toolbarStyles'
@@ -64,12 +66,12 @@ export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): R
           <>
             <Divider isVertical={recordingBarPosition === 'sharedRow'} />
             <View style={{ width: recordingBarWidth }}>
-              <View />
+              <RecordingBar width={recordingBarWidth} />
             </View>
           </>
         )}
       </View>
-      {recordingBarPosition && <View />}
+      {recordingBarPosition && <RecordingBarFooter />}
       {progressDialog}
     </FloatingCard>
   )

@@ -5,8 +5,10 @@ import { IconButton } from '@/components/IconButton'
 import { MenuItem } from '@/components/MenuItem'
 import { PopoverMenu } from '@/components/PopoverMenu'
 import { SwitchRow } from '@/components/SwitchRow'
+import { useBackup } from '@/features/backups/hooks/useBackup'
 import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
 import { hasWritingMargin } from '@/features/documents/utils/writingMargin'
+import { exportPdf } from '@/features/exports/pdf/exportPdf'
 import { RenameNoteDialog } from '@/features/notes/components/RenameNoteDialog'
 import { getNoteLayout } from '@/features/notes/session/noteLayout'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
@@ -35,8 +37,8 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
   const hasRecordingBar = useHasRecordingBar()
   const hasFingerDrawing = useSetting(isFingerDrawingEnabled)
   const pages = usePageList((state) => state.pages)
-  const [openDialog, setOpenDialog] = useState<'rename' | 'backup' | null>(null)
-  const closeDialog = (): void => setOpenDialog(null)
+  const [isRenaming, setIsRenaming] = useState(false)
+  const { startBackup, backupDialog } = useBackup(session.noteId)
 
   return (
     <>
@@ -54,7 +56,7 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
         <MenuItem
           icon="text-cursor-input"
           label={t('library.renameNote')}
-          onPress={() => setOpenDialog('rename')}
+          onPress={() => setIsRenaming(true)}
         />
         <MenuItem
           icon={hasRecordingBar ? 'eye-off' : 'mic'}
@@ -83,9 +85,15 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
           />
         )}
         <Divider />
-        <MenuItem icon="share" label={t('editor.export.label')} onPress={() => undefined} />
+        <MenuItem
+          icon="share"
+          label={t('editor.export.label')}
+          onPress={() => exportPdf(session, runOperation)}
+        />
+        <MenuItem icon="archive" label={t('backup.backUpNote')} onPress={startBackup} />
       </PopoverMenu>
-      {openDialog === 'rename' && <RenameNoteDialog note={note} onClose={closeDialog} />}
+      {isRenaming && <RenameNoteDialog note={note} onClose={() => setIsRenaming(false)} />}
+      {backupDialog}
     </>
   )
 }
