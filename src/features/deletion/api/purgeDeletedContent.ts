@@ -1,11 +1,12 @@
 import { sql, type RawBuilder } from 'kysely'
-import { createStatement } from '@/database/statements'
+import { createStatement, type Statement } from '@/database/statements'
 import type { Runtime } from '@/runtime/Runtime'
+import { buildPageScrub } from './buildPageScrub'
 import { commitDeletionBatch, truncateWriteAheadLog } from './commitDeletionBatch'
 import { listNoteDirectories } from './deletionPlans'
 
-/** Database pages that one step writes. A stroke that is saved meanwhile waits for at most one step. */
-const STEP_PAGE_COUNT = 64
+/** Database pages that one step handles. A stroke that is saved meanwhile waits for at most one step. */
+const STEP_PAGE_COUNT = 128
 
 async function readNumber({ database }: Runtime, expression: RawBuilder<unknown>): Promise<number> {
   const { rows } = await sql<{ value: number }>`SELECT (${expression}) AS value`.execute(
@@ -14,9 +15,9 @@ async function readNumber({ database }: Runtime, expression: RawBuilder<unknown>
   return rows[0].value
 }
 
-async function commitStep(runtime: Runtime, signal: AbortSignal, stepSql: string): Promise<void> {
+async function commitStep(runtime: Runtime, signal: AbortSignal, step: Statement): Promise<void> {
   await runtime.scheduler.waitForSlice({ priority: 'background', signal })
-  await commitDeletionBatch(runtime, [createStatement(stepSql)])
+  await commitDeletionBatch(runtime, [step])
 }
 
 /** FTS5 keeps the words of a deleted row until it merges the segment that holds them. */
@@ -27,7 +28,9 @@ async function mergeSearchIndex(runtime: Runtime, signal: AbortSignal): Promise<
     await commitStep(
       runtime,
       signal,
-      `INSERT INTO search_index (search_index, rank) VALUES ('merge', ${pageCount})`
+      createStatement(
+        `INSERT INTO search_index (search_index, rank) VALUES ('merge', ${pageCount})`
+      )
     )
     return (await readNumber(runtime, sql`total_changes()`)) - initialChangeCount >= 2
   }
@@ -41,7 +44,18 @@ async function mergeSearchIndex(runtime: Runtime, signal: AbortSignal): Promise<
 
 async function releaseFreePages(runtime: Runtime, signal: AbortSignal): Promise<void> {
   while ((await readNumber(runtime, sql`SELECT * FROM pragma_freelist_count`)) > 0) {
-    await commitStep(runtime, signal, `PRAGMA incremental_vacuum(${STEP_PAGE_COUNT})`)
+    await commitStep(
+      runtime,
+      signal,
+      createStatement(`PRAGMA incremental_vacuum(${STEP_PAGE_COUNT})`)
+    )
+  }
+}
+
+async function scrubPages(runtime: Runtime, signal: AbortSignal): Promise<void> {
+  const pageCount = await readNumber(runtime, sql`SELECT * FROM pragma_page_count`)
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += STEP_PAGE_COUNT) {
+    await commitStep(runtime, signal, buildPageScrub(pageNumber, STEP_PAGE_COUNT))
   }
 }
 
@@ -54,6 +68,7 @@ export async function purgeDeletedContent(runtime: Runtime, signal: AbortSignal)
 
   await mergeSearchIndex(runtime, signal)
   await releaseFreePages(runtime, signal)
+  await scrubPages(runtime, signal)
   await truncateWriteAheadLog(runtime)
   // The app can have been killed before it deleted these, or a render can have finished since.
   for (const { deleted_note_id: noteId } of purges) {

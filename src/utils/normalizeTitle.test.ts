@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest'
+import { normalizeTitle } from './normalizeTitle'
+
+test.each([
+  ['\uFEFF a\r\n\tb\0c ', 'a b c'],
+  ['e\u0301', 'é'],
+  ['\u200E\u200B ', ''],
+  ['ab\uD83D', 'ab'],
+  ['🎉'.repeat(9), '🎉'.repeat(8)],
+  ['1234567 9', '1234567'],
+  ['👩‍🔬', '👩‍🔬'],
+])('%j becomes %j', (text, expectedTitle) => {
+  expect(normalizeTitle(text, 8)).toBe(expectedTitle)
+})
