@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest'
 import { getToolController } from '@/features/drawing/stores/toolController'
 import { getListenPrompt } from '@/features/playback/stores/listenPrompt'
-import { getSettings } from '@/features/settings/stores/settings'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { listIdeas } from './listIdeas'
 import { playIdea } from './playIdea'
@@ -35,12 +34,11 @@ test.each([
   { cause: 'the pen goes down', endPlayback: (audio) => audio.drawLine(100, 500) },
   { cause: 'the note is closed', endPlayback: (audio) => audio.unbindAudio() },
   {
-    cause: 'the app locks',
+    cause: 'the user leaves the app',
     endPlayback: (audio) => audio.services.appLifecycle.setAppState('background'),
   },
 ])('the same recording resumes when $cause', async ({ endPlayback }) => {
   const audio = await recordTwoIdeas()
-  await getSettings(audio.runtime).saveSettings({ appLockEnabled: true })
   await playIdea(audio.session, audio.ideas[1])
   await audio.advanceTime(1000)
   await endPlayback(audio)

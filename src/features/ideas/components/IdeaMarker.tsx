@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { PopoverMenu } from '@/components/PopoverMenu'
 import { Touchable } from '@/components/Touchable'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
@@ -10,11 +9,8 @@ import { formatDuration } from '@/utils/formatDuration'
 import { playIdea } from '../api/playIdea'
 import type { Idea } from '../types'
 import { describeIdea } from '../utils/describeIdea'
-import { IDEA_ROW_HEIGHT, IdeaRow } from './IdeaRow'
+import { ClusterRows } from './ClusterRows'
 import { MarkerGlyph } from './MarkerGlyph'
-
-/** The half row shows that the list scrolls. */
-const MAX_VISIBLE_ROW_COUNT = 5.5
 
 interface IdeaMarkerProps {
   /** One idea plays at once; a cluster opens a list to choose from. */
@@ -50,21 +46,13 @@ export function IdeaMarker({ ideas, testID, style }: IdeaMarkerProps): ReactElem
   return (
     <PopoverMenu label={label} renderAnchor={renderButton}>
       {(closeMenu) => (
-        <View style={{ height: Math.min(ideaCount, MAX_VISIBLE_ROW_COUNT) * IDEA_ROW_HEIGHT }}>
-          <FlashList
-            data={ideas}
-            keyExtractor={(idea) => idea.key}
-            renderItem={({ item }) => (
-              <IdeaRow
-                idea={item}
-                onPress={() => {
-                  closeMenu()
-                  void playIdea(session, item)
-                }}
-              />
-            )}
-          />
-        </View>
+        <ClusterRows
+          ideas={ideas}
+          onSelect={(idea) => {
+            closeMenu()
+            void playIdea(session, idea)
+          }}
+        />
       )}
     </PopoverMenu>
   )

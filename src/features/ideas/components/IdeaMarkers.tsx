@@ -15,7 +15,7 @@ import { clusterIdeas } from '../utils/clusterIdeas'
 import { IdeaMarker } from './IdeaMarker'
 
 /** Centres a marker just inside the page's left edge, where it covers the least writing area. */
-const MARKER_OFFSET = { x: 4 - MIN_TOUCH_TARGET / 2, y: -MIN_TOUCH_TARGET / 2 }
+const MARKER_OFFSET = { x: 12 - MIN_TOUCH_TARGET / 2, y: -MIN_TOUCH_TARGET / 2 }
 
 /** Markers are clustered for zoom levels this far apart, so that a pinch rarely renders them. */
 const ZOOM_STEP_FACTOR = 1.25

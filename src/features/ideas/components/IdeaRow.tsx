@@ -12,9 +12,6 @@ import type { Idea } from '../types'
 import { describeIdea } from '../utils/describeIdea'
 import { IdeaHandwriting } from './IdeaHandwriting'
 
-/** The height of a row with handwriting and no label. */
-export const IDEA_ROW_HEIGHT = 80
-
 export function IdeaRow({ idea, onPress }: { idea: Idea; onPress: () => void }): ReactElement {
   const { t } = useTranslation()
   const pageIndex = useStore(getPageList(useNoteSession()).store, ({ pages }) =>

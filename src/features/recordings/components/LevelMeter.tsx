@@ -21,7 +21,8 @@ export function LevelMeter(): ReactElement {
   useEffect(() => {
     let recentLevels = SILENT_LEVELS
     return progressStore.subscribe(({ level }) => {
-      recentLevels = [...recentLevels.slice(1), level]
+      // The level is logarithmic. Squaring it separates speech from room noise.
+      recentLevels = [...recentLevels.slice(1), level ** 2]
       levels.set(recentLevels)
     })
   }, [progressStore, levels])

@@ -124,6 +124,12 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     )
   }
 
+  runtime.onDispose(
+    services.appLifecycle.subscribeToAppState((appState) => {
+      // Outside the app, nothing shows that the recording is paused.
+      if (appState === 'background') resumeAfterPlayback()
+    })
+  )
   runtime.onDispose(() => {
     monitor.stopMonitoring()
     if (hasStatus('idle')) return

@@ -11,7 +11,8 @@ import { getRecorder } from '@/features/recordings/stores/recorder'
 import { spacing } from '@/theme/tokens'
 import { PlayButton } from './PlayButton'
 
-const STOP_LABEL_MIN_WIDTH = 340
+/** The bar width from which each button shows its label. */
+const MIN_LABEL_WIDTHS = { stop: 340, pause: 420 }
 
 /** The timer takes Record's position, so that a double tap on Record cannot pause or stop. */
 export function CaptureControls({ width }: { width: number }): ReactElement {
@@ -20,7 +21,8 @@ export function CaptureControls({ width }: { width: number }): ReactElement {
   const recorder = getRecorder(session.runtime)
   const isPaused = useRecorderState(({ status }) => status === 'paused')
   const { fontScale } = useWindowDimensions()
-  const StopButton = width >= STOP_LABEL_MIN_WIDTH * fontScale ? Button : IconButton
+  const PauseButton = width >= MIN_LABEL_WIDTHS.pause * fontScale ? Button : IconButton
+  const StopButton = width >= MIN_LABEL_WIDTHS.stop * fontScale ? Button : IconButton
   return (
     <>
       <View style={styles.status}>
@@ -32,14 +34,15 @@ export function CaptureControls({ width }: { width: number }): ReactElement {
         label={t('recording.labels.addNow')}
         onPress={getLabelEditor(session).addLabel}
       />
-      <IconButton
+      <PauseButton
         icon={isPaused ? 'mic' : 'pause'}
         variant={isPaused ? 'dangerTinted' : 'neutral'}
-        label={t(isPaused ? 'recording.resumeRecording' : 'recording.pauseRecording')}
+        label={t(isPaused ? 'recording.resumeCaption' : 'recording.pauseCaption')}
+        aria-label={t(isPaused ? 'recording.resumeRecording' : 'recording.pauseRecording')}
         onPress={isPaused ? recorder.resumeRecording : recorder.pauseRecording}
       />
       <StopButton
-        icon="square"
+        icon="circle-stop"
         variant="danger"
         label={t('recording.stop')}
         style={styles.stop}

@@ -47,7 +47,7 @@ export function LiveRecordingPill(): ReactElement | null {
           />
         )}
         <IconButton
-          icon="square"
+          icon="circle-stop"
           variant="danger"
           label={t('recording.stop')}
           style={styles.button}

@@ -4,7 +4,7 @@ import { useIdeas } from '@/features/ideas/api/listIdeas'
 import { IdeaMarker } from '@/features/ideas/components/IdeaMarker'
 import type { Idea } from '@/features/ideas/types'
 import { clusterIdeas } from '@/features/ideas/utils/clusterIdeas'
-import { sliceRecordingIdeas } from '@/features/ideas/utils/sliceRecordingIdeas'
+import { sliceRecordingIdeas } from '@/features/ideas/utils/findIdeas'
 import { MIN_TOUCH_TARGET } from '@/theme/tokens'
 
 interface ScrubberMarkersProps {
