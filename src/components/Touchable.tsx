@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react'
+import { use, useRef, type ReactElement } from 'react'
 import {
   Pressable,
   StyleSheet,
@@ -26,10 +26,12 @@ export function Touchable({
   style,
   pressedStyle,
   onPress,
+  onPressIn,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const { colors } = useTheme()
   const isPressAllowed = use(PressGuardContext)
+  const pressStartMs = useRef<number | null>(null)
   return (
     <Pressable
       role="button"
@@ -37,8 +39,16 @@ export function Touchable({
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
       disabled={isDisabled}
+      onPressIn={(event) => {
+        pressStartMs.current = performance.now()
+        onPressIn?.(event)
+      }}
       onPress={(event) => {
-        if (isPressAllowed?.(event) ?? true) onPress?.(event)
+        // A screen reader activates a button without pressing it in.
+        const durationMs =
+          pressStartMs.current === null ? 0 : performance.now() - pressStartMs.current
+        pressStartMs.current = null
+        if (isPressAllowed?.(event, durationMs) ?? true) onPress?.(event)
       }}
       style={({ pressed }) => [
         style,

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
-import { useCallback, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -11,11 +11,10 @@ import { useRuntime } from '@/runtime/useRuntime'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { useIsCompact } from '@/theme/useIsCompact'
 import { Drawer } from './library/Drawer'
-import { LibraryDialog } from './library/LibraryDialog'
 import { LibraryHeader } from './library/LibraryHeader'
 import { NoteGrid } from './library/NoteGrid'
 import { Sidebar, SIDEBAR_WIDTH } from './library/Sidebar'
-import type { DialogRequest } from './library/types'
+import { useLibraryDialog } from './library/useLibraryDialog'
 import { useLibraryNotes } from './library/useLibraryNotes'
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
@@ -28,17 +27,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
     useWindowDimensions().width - insets.left - insets.right - (isCompact ? 0 : SIDEBAR_WIDTH)
   const [selectedNotebookId, setSelectedNotebookId] = useState<number | null>(null)
   const [isDrawerOpen, setIsDrawerOpen] = useState(false)
-  const [dialog, setDialog] = useState<DialogRequest | null>(null)
+  const { requestDialog, dialog } = useLibraryDialog(selectNotebook)
   // Once the selected notebook has been deleted, all notes show.
   const notebook = useNotebooks().data?.find(({ id }) => id === selectedNotebookId)
   const notebookId = notebook?.id ?? null
   const libraryNotes = useLibraryNotes(notebookId, useIsFocused())
 
-  const openNote = useCallback(
-    (noteId: number) => navigation.navigate('Editor', { noteId }),
-    [navigation]
-  )
-  const closeDrawer = useCallback(() => setIsDrawerOpen(false), [])
+  const openNote = (noteId: number): void => navigation.navigate('Editor', { noteId })
   const noteCreation = useMutation({
     mutationFn: () => createNote(runtime, notebook?.id),
     onSuccess: openNote,
@@ -51,11 +46,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 
   function selectNotebook(id: number | null): void {
     setSelectedNotebookId(id)
-    closeDrawer()
+    setIsDrawerOpen(false)
   }
 
   function openSettings(): void {
-    closeDrawer()
+    setIsDrawerOpen(false)
     navigation.navigate('Settings')
   }
 
@@ -63,7 +58,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
     <Sidebar
       selectedNotebookId={notebookId}
       onSelectNotebook={selectNotebook}
-      onRequestDialog={setDialog}
+      onRequestDialog={requestDialog}
       onOpenSettings={openSettings}
     />
   )
@@ -94,21 +89,15 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
           width={contentWidth}
           onOpenNote={openNote}
           onCreateNote={startNote}
-          onRequestDialog={setDialog}
+          onRequestDialog={requestDialog}
         />
       </View>
       {isDrawerVisible && (
-        <Drawer label={t('library.notebooks')} onClose={closeDrawer}>
+        <Drawer label={t('library.notebooks')} onClose={() => setIsDrawerOpen(false)}>
           {sidebar}
         </Drawer>
       )}
-      {dialog && (
-        <LibraryDialog
-          request={dialog}
-          onNotebookCreated={selectNotebook}
-          onClose={() => setDialog(null)}
-        />
-      )}
+      {dialog}
     </View>
   )
 }

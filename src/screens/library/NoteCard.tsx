@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Divider } from '@/components/Divider'
@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon'
 import { MenuItem } from '@/components/MenuItem'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
+import { PageThumbnail } from '@/features/canvas/components/PageThumbnail'
 import type { DateFormatter } from '@/features/notes/utils/createDateFormatter'
 import { getNoteDisplayTitle } from '@/features/notes/utils/getNoteDisplayTitle'
 import { createThemedStyles } from '@/theme/createThemedStyles'
@@ -24,7 +25,7 @@ interface NoteCardProps {
   onRequestDialog: (request: DialogRequest) => void
 }
 
-export const NoteCard = memo(function NoteCard({
+export function NoteCard({
   note,
   width,
   thumbnailHeight,
@@ -46,6 +47,7 @@ export const NoteCard = memo(function NoteCard({
       >
         <View style={[styles.frame, { height: thumbnailHeight }]}>
           <View style={styles.spacer} />
+          <PageThumbnail page={note.firstPage} width={width - 2 * BORDER_WIDTH} />
           <View style={styles.spacer} />
           {note.hasAudio && (
             <View style={styles.badge}>
@@ -74,6 +76,11 @@ export const NoteCard = memo(function NoteCard({
             label={t('library.move')}
             onPress={() => onRequestDialog({ type: 'moveNote', note })}
           />
+          <MenuItem
+            icon="archive"
+            label={t('backup.backUpNote')}
+            onPress={() => onRequestDialog({ type: 'backUpNote', note })}
+          />
           <Divider />
           <MenuItem
             icon="trash-2"
@@ -85,7 +92,7 @@ export const NoteCard = memo(function NoteCard({
       </View>
     </View>
   )
-})
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { alignSelf: 'center', paddingBottom: spacing.xl },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import ReorderableList from 'react-native-reorderable-list'
+import { DraggableList } from '@/components/DraggableList'
 import { ListRow } from '@/components/ListRow'
 import type { Notebook } from '@/features/notebooks/api/listNotebooks'
 import { reorderNotebooks } from '@/features/notebooks/api/reorderNotebooks'
@@ -31,7 +31,7 @@ export function NotebookList({
   }
 
   return (
-    <ReorderableList
+    <DraggableList
       data={notebooks}
       keyExtractor={(notebook) => String(notebook.id)}
       onReorder={({ from, to }) => moveNotebook(from, to)}

@@ -16,7 +16,6 @@ export function OptionsMenu({
   return (
     <PopoverMenu
       label={label}
-      width={220}
       renderAnchor={(openMenu) => (
         <IconButton icon="ellipsis" color="textSecondary" label={label} onPress={openMenu} />
       )}

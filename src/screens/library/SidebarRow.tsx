@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { DRAG_DELAY_MS } from '@/components/DraggableList'
 import { Icon, type IconName } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
@@ -34,6 +35,7 @@ export function SidebarRow({
         aria-label={`${title}, ${t('library.noteCount', { count: noteCount })}`}
         isSelected={isSelected}
         style={styles.button}
+        delayLongPress={DRAG_DELAY_MS}
         {...pressHandlers}
       >
         <Icon name={icon} size={18} color={detailColor} />

@@ -11,3 +11,4 @@ export type DialogRequest =
   | { type: 'createNotebook' }
   | { type: 'renameNotebook' | 'deleteNotebook'; notebook: Notebook }
   | { type: 'renameNote' | 'moveNote' | 'deleteNote'; note: NoteSummary }
+  | { type: 'backUpNote'; note: NoteSummary }
