@@ -3,6 +3,7 @@ import { PRESSURE_STEP_COUNT } from './strokePoints'
 
 const FORMAT_VERSION = 1
 const MAX_VARINT_BYTE_COUNT = 4
+const MAX_VARINT_VALUE = 2 ** (7 * MAX_VARINT_BYTE_COUNT) - 1
 export const MAX_HEADER_BYTE_COUNT = 1 + 4 * MAX_VARINT_BYTE_COUNT
 
 /** The point count and the first point in quantization steps, stored as varints after a version byte. */
@@ -13,10 +14,9 @@ export interface StrokeHeader {
   pressureSteps: number
 }
 
-function writeVarint(stream: BitStream, value: number): void {
-  if (value >>> (7 * MAX_VARINT_BYTE_COUNT) !== 0) {
-    throw new RangeError(`value ${value} exceeds MAX_VARINT_BYTE_COUNT ${MAX_VARINT_BYTE_COUNT}`)
-  }
+/** Saturates. The limit is 8 million points from the origin, which only a damaged stroke reaches. */
+function writeVarint(stream: BitStream, unclampedValue: number): void {
+  let value = Math.min(unclampedValue >>> 0, MAX_VARINT_VALUE)
   let byteIndex = stream.bitOffset >> 3
   for (; value > 0x7f; value >>= 7) stream.bytes[byteIndex++] = value | 0x80
   stream.bytes[byteIndex++] = value

@@ -25,9 +25,21 @@ export function createStrokePoints(): StrokePoints {
   return { x: [], y: [], pressure: [], timeMs: [] }
 }
 
-export function quantizePosition(coordinate: number): number {
+function quantizePosition(coordinate: number): number {
   // `| 0` turns -0 into 0, which is what the decoder returns.
   return (Math.round(coordinate * POSITION_STEP_COUNT) | 0) / POSITION_STEP_COUNT
+}
+
+/** Scales and shifts `coordinates` in place. Returns whether every delta is still within `MAX_DELTA`. */
+export function scaleCoordinates(coordinates: number[], scale: number, offset: number): boolean {
+  const maxDistance = MAX_DELTA / POSITION_STEP_COUNT
+  let previous = quantizePosition(coordinates[0] * scale + offset)
+  for (let index = 0; index < coordinates.length; index++) {
+    const coordinate = quantizePosition(coordinates[index] * scale + offset)
+    if (coordinate - previous > maxDistance || previous - coordinate > maxDistance) return false
+    coordinates[index] = previous = coordinate
+  }
+  return true
 }
 
 /**

@@ -1,10 +1,14 @@
 import { clampNumber } from '@/utils/clampNumber'
-import { decodeStrokePoints, translateEncodedPoints } from '../codec/strokeCodec'
+import {
+  decodeStrokePoints,
+  scaleEncodedPoints,
+  translateEncodedPoints,
+} from '../codec/strokeCodec'
 import { appendStrokePoint, createStrokePoints } from '../codec/strokePoints'
 import { transformBox } from '../geometry/orientedBox'
 import type { Transform } from '../geometry/transform'
 import type { PageItems, Stroke } from '../model/pageItems'
-import { buildStrokeGeometry } from '../model/strokeGeometry'
+import { buildStrokeGeometry, getPaintedBounds } from '../model/strokeGeometry'
 
 const MIN_STROKE_WIDTH = 0.05
 const MAX_STROKE_WIDTH = 200
@@ -21,18 +25,28 @@ function translateStroke(stroke: Stroke, deltaX: number, deltaY: number): Stroke
 }
 
 function scaleStroke(stroke: Stroke, { scale, translateX, translateY }: Transform): Stroke {
-  const source = decodeStrokePoints(stroke.points)
-  if (!source) return stroke
-  const points = createStrokePoints()
-  for (let index = 0; index < source.x.length; index++) {
-    const x = source.x[index] * scale + translateX
-    const y = source.y[index] * scale + translateY
-    appendStrokePoint(points, x, y, source.pressure[index], source.timeMs[index])
-  }
   // A stroke block carries 15 significant digits, so a longer width would change on reload.
   const width =
     Math.round(clampNumber(stroke.width * scale, MIN_STROKE_WIDTH, MAX_STROKE_WIDTH) * 1e4) / 1e4
-  return { ...stroke, width, ...buildStrokeGeometry(points, { ...stroke, width }) }
+  const style = { tool: stroke.tool, color: stroke.color, width }
+  const scaled = scaleEncodedPoints(stroke.points, scale, { x: translateX, y: translateY })
+  if (scaled)
+    return { ...stroke, ...getPaintedBounds(scaled.polyline, style), width, points: scaled.points }
+
+  const source = decodeStrokePoints(stroke.points)
+  if (!source) return stroke
+  const points = createStrokePoints()
+  source.x.forEach((x, index) => {
+    const y = source.y[index] * scale + translateY
+    appendStrokePoint(
+      points,
+      x * scale + translateX,
+      y,
+      source.pressure[index],
+      source.timeMs[index]
+    )
+  })
+  return { ...stroke, ...buildStrokeGeometry(points, style), width }
 }
 
 /**

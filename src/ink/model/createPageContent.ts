@@ -1,15 +1,16 @@
-import RBush from 'rbush'
 import type { Bounds } from '@/types/geometry'
 import { createEmitter, type Unsubscribe } from '@/utils/createEmitter'
 import { mergeBounds } from '../geometry/bounds'
 import { createIdeaIndex, type IdeaIndex } from './createIdeaIndex'
+import { createStrokeIndex } from './createStrokeIndex'
 import type { PageChange, PageEdit } from './PageEdit'
 import {
   compareZOrder,
   countItems,
+  excludeItems,
   getItemBounds,
+  NO_ITEMS,
   type ImageItem,
-  type PageItem,
   type PageItems,
   type Stroke,
 } from './pageItems'
@@ -45,38 +46,25 @@ export function getNextZOrder(content: PageContent, newItemId: number): number {
   return Math.max(content.maxZOrder + 1, newItemId)
 }
 
-function hasSameId(first: PageItem, second: PageItem): boolean {
-  return first.id === second.id
-}
-
 export function createPageContent(pageId: number): MutablePageContent {
   const changes = createEmitter<PageChange>()
-  const strokeTree = new RBush<Stroke>()
+  const strokeIndex = createStrokeIndex()
   const ideaIndex = createIdeaIndex()
   const editedStrokeIds = new Set<number>()
   const editedImageIds = new Set<number>()
 
-  function addItems({ strokes, images }: PageItems): void {
-    strokeTree.load(strokes)
-    strokes.forEach(ideaIndex.addStroke)
-    content.strokeCount += strokes.length
-    if (images.length > 0) content.images = [...content.images, ...images].sort(compareZOrder)
-    for (const { zOrder } of [...strokes, ...images]) {
+  function replaceItems(removed: PageItems, added: PageItems): void {
+    strokeIndex.replaceStrokes(removed.strokes, added.strokes)
+    removed.strokes.forEach(ideaIndex.removeStroke)
+    added.strokes.forEach(ideaIndex.addStroke)
+    if (removed.images.length + added.images.length > 0) {
+      content.images = [...excludeItems(content.images, removed.images), ...added.images].sort(
+        compareZOrder
+      )
+    }
+    for (const { zOrder } of [...added.strokes, ...added.images]) {
       if (zOrder > content.maxZOrder) content.maxZOrder = zOrder
     }
-  }
-
-  function removeItems({ strokes, images }: PageItems): void {
-    for (const stroke of strokes) {
-      ideaIndex.removeStroke(stroke)
-      strokeTree.remove(stroke, (first, second) => {
-        if (hasSameId(first, second)) content.strokeCount--
-        return hasSameId(first, second)
-      })
-    }
-    if (images.length === 0) return
-    const imageIds = new Set(images.map((image) => image.id))
-    content.images = content.images.filter((image) => !imageIds.has(image.id))
   }
 
   function isAppend({ removed, added }: PageEdit): boolean {
@@ -92,19 +80,21 @@ export function createPageContent(pageId: number): MutablePageContent {
     pageId,
     isLoaded: false,
     revision: 0,
-    strokeCount: 0,
+    get strokeCount(): number {
+      return strokeIndex.getStrokeCount()
+    },
     images: [] as readonly ImageItem[],
     maxZOrder: 0,
     hasIdea: ideaIndex.hasIdea,
     listIdeaStrokes: ideaIndex.listIdeaStrokes,
     subscribeToChanges: changes.addListener,
-    findStrokes: (bounds: Bounds): Stroke[] => strokeTree.search(bounds),
+    findStrokes: strokeIndex.findStrokes,
     listItems: (): PageItems => ({
-      strokes: strokeTree.all().sort(compareZOrder),
+      strokes: strokeIndex.listStrokes().sort(compareZOrder),
       images: content.images,
     }),
     addLoadedItems({ strokes, images }: PageItems): void {
-      addItems({
+      replaceItems(NO_ITEMS, {
         strokes: strokes.filter((stroke) => !editedStrokeIds.has(stroke.id)),
         images: images.filter((image) => !editedImageIds.has(image.id)),
       })
@@ -122,8 +112,7 @@ export function createPageContent(pageId: number): MutablePageContent {
         for (const { id } of [...removed.strokes, ...added.strokes]) editedStrokeIds.add(id)
         for (const { id } of [...removed.images, ...added.images]) editedImageIds.add(id)
       }
-      removeItems(removed)
-      addItems(added)
+      replaceItems(removed, added)
       content.revision++
       changes.emitEvent(change)
       return change

@@ -51,6 +51,19 @@ export function compareZOrder(first: PageItem, second: PageItem): number {
   return first.zOrder - second.zOrder || first.id - second.id
 }
 
+/** Matches by `id`, since a page that was reloaded has new objects. */
+export function excludeItems<Item extends PageItem>(
+  items: readonly Item[],
+  excludedItems: readonly Item[]
+): Item[] {
+  const excludedIds = new Set(excludedItems.map((item) => item.id))
+  return items.filter((item) => !excludedIds.has(item.id))
+}
+
+export function filterItems(items: PageItems, predicate: (item: PageItem) => boolean): PageItems {
+  return { strokes: items.strokes.filter(predicate), images: items.images.filter(predicate) }
+}
+
 export function countItems({ strokes, images }: PageItems): number {
   return strokes.length + images.length
 }

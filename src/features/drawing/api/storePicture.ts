@@ -1,6 +1,8 @@
-import { AlphaType, FilterMode, MipmapMode, Skia, type SkImage } from '@shopify/react-native-skia'
+import { AlphaType, type SkImage } from '@shopify/react-native-skia'
 import { createAssetPath } from '@/database/filePaths'
+import { createSurface, decodeImage, drawScaledImage } from '@/ink/rendering/skiaResources'
 import type { FilePath } from '@/services/FileStore'
+import type { ImageStore } from '@/services/ImageStore'
 import type { Services } from '@/services/Services'
 import type { Size } from '@/types/geometry'
 import { getErrorMessage } from '@/utils/getErrorMessage'
@@ -10,6 +12,8 @@ export const MAX_PICTURE_DIMENSION = 2048
 
 /** Decoding takes 4 bytes a pixel. */
 const MAX_SOURCE_PIXEL_COUNT = 120_000_000
+
+const PROBE_RECTANGLE = { x: 0, y: 0, width: 64, height: 64 }
 
 /** `width` and `height` are in pixels. */
 export interface StoredPicture extends Size {
@@ -27,45 +31,45 @@ export class InvalidPictureError extends Error {
   }
 }
 
-/** Returns an upright copy of the pixels, no larger than `MAX_PICTURE_DIMENSION`. */
-function scaleDownImage(image: SkImage): SkImage {
-  const source = Skia.XYWHRect(0, 0, image.width(), image.height())
-  const pixelCount = source.width * source.height
+async function loadSourceImage(imageStore: ImageStore, path: FilePath): Promise<SkImage> {
+  const image = await imageStore.loadImage(path).catch((error) => {
+    throw new InvalidPictureError('unreadable', getErrorMessage(error))
+  })
+  const pixelCount = image.width() * image.height()
   if (pixelCount > MAX_SOURCE_PIXEL_COUNT) {
+    image.dispose()
     throw new InvalidPictureError(
       'tooLarge',
       `pixelCount ${pixelCount} exceeds MAX_SOURCE_PIXEL_COUNT ${MAX_SOURCE_PIXEL_COUNT}`
     )
   }
-  const scale = Math.min(1, MAX_PICTURE_DIMENSION / Math.max(source.width, source.height))
-  const width = Math.max(1, Math.round(source.width * scale))
-  const height = Math.max(1, Math.round(source.height * scale))
-  const surface = Skia.Surface.Make(width, height)
-  if (!surface) throw new Error(`Could not allocate a surface of width ${width}, height ${height}`)
-  try {
-    const target = Skia.XYWHRect(0, 0, width, height)
-    surface
-      .getCanvas()
-      .drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear)
-    return surface.makeImageSnapshot()
-  } finally {
-    surface.dispose()
-  }
+  return image
 }
 
-/** Writes an asset file with the pixels of `sourcePath` and none of its metadata. A failure leaves no file. */
+/** Skia reports no error for missing pixel data; it leaves those pixels transparent. */
+function hasVisiblePixels(image: SkImage): boolean {
+  const surface = createSurface(PROBE_RECTANGLE.width, PROBE_RECTANGLE.height)
+  drawScaledImage(surface.getCanvas(), image, PROBE_RECTANGLE)
+  const probe = surface.makeImageSnapshot()
+  const pixels = probe.readPixels()
+  probe.dispose()
+  surface.dispose()
+  return pixels?.some((value) => value !== 0) ?? false
+}
+
+/** Writes an asset file with the upright pixels of `sourcePath` and none of its metadata. A failure leaves no file. */
 export async function storePicture(
   { imageStore, fileStore }: Services,
   sourcePath: FilePath
 ): Promise<StoredPicture> {
-  const source = await imageStore.loadImage(sourcePath).catch((error) => {
-    throw new InvalidPictureError('unreadable', getErrorMessage(error))
-  })
+  const source = await loadSourceImage(imageStore, sourcePath)
   const format = source.getImageInfo().alphaType === AlphaType.Opaque ? 'jpeg' : 'png'
   const filePath = createAssetPath(format)
-  let picture: SkImage | null = null
+  const picture = decodeImage(source, MAX_PICTURE_DIMENSION)
   try {
-    picture = scaleDownImage(source)
+    if (!hasVisiblePixels(picture)) {
+      throw new InvalidPictureError('unreadable', `sourcePath ${sourcePath} has no visible pixel`)
+    }
     await imageStore.saveImage(filePath, picture, format)
     const byteSize = (await fileStore.getByteSize(filePath)) ?? 0
     return { filePath, byteSize, width: picture.width(), height: picture.height() }
@@ -73,7 +77,6 @@ export async function storePicture(
     await fileStore.deletePath(filePath)
     throw error
   } finally {
-    source.dispose()
-    picture?.dispose()
+    picture.dispose()
   }
 }

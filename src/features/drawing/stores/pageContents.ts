@@ -4,11 +4,12 @@ import {
   type PageContent,
 } from '@/ink/model/createPageContent'
 import type { PageChange, PageEdit } from '@/ink/model/PageEdit'
-import { countItems, type PageItem, type PageItems } from '@/ink/model/pageItems'
+import { countItems, filterItems } from '@/ink/model/pageItems'
 import type { Runtime } from '@/runtime/Runtime'
 import { createEmitter } from '@/utils/createEmitter'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { createPageReader } from '../api/createPageReader'
+import { createAudioLinks } from './createAudioLinks'
 
 /** Limits on the pages that stay in memory without being retained. */
 export const MAX_IDLE_PAGE_COUNT = 32
@@ -24,10 +25,11 @@ interface CacheEntry {
 }
 
 /** The single in-memory copy of each page's ink and pictures. */
-export const getPageContents = memoizeByScope(({ services, notices, i18n }: Runtime) => {
+export const getPageContents = memoizeByScope((runtime: Runtime) => {
+  const { services, notices, i18n } = runtime
   /** Least recently used first. */
   const entries = new Map<number, CacheEntry>()
-  const deletedRecordingIds = new Set<number | null>()
+  const audioLinks = createAudioLinks(runtime, unlinkCachedItems)
   const changes = createEmitter<PageChange>()
 
   function evictIdlePages(): void {
@@ -47,10 +49,8 @@ export const getPageContents = memoizeByScope(({ services, notices, i18n }: Runt
 
   function createEntry(pageId: number): CacheEntry {
     const content = createPageContent(pageId)
-    const readRemainingItems = createPageReader(
-      services.sqlDatabase,
-      pageId,
-      content.addLoadedItems
+    const readRemainingItems = createPageReader(services.sqlDatabase, pageId, (items) =>
+      content.addLoadedItems(audioLinks.resolveLinks(items))
     )
     return { content, readRemainingItems, loading: null, retainCount: 0, unsavedEditCount: 0 }
   }
@@ -83,28 +83,9 @@ export const getPageContents = memoizeByScope(({ services, notices, i18n }: Runt
     return () => void entry[key]--
   }
 
-  function hasDeletedRecording(item: PageItem): boolean {
-    return deletedRecordingIds.has(item.recordingId)
-  }
-
-  function detachDeletedRecordings(items: PageItems): PageItems {
-    if (deletedRecordingIds.size === 0) return items
-    const noAudio = { recordingId: null, audioOffsetMs: null }
-    return {
-      strokes: items.strokes.map((stroke) =>
-        hasDeletedRecording(stroke)
-          ? { ...stroke, ...noAudio, ideaIndex: null, isIdeaStart: false }
-          : stroke
-      ),
-      images: items.images.map((image) =>
-        hasDeletedRecording(image) ? { ...image, ...noAudio } : image
-      ),
-    }
-  }
-
   /** Changes memory only. Callers hold `markUnsaved` until the database has the edit too. */
   function applyEdit(edit: PageEdit): void {
-    const added = detachDeletedRecordings(edit.added)
+    const added = audioLinks.resolveLinks(edit.added)
     changes.emitEvent(getEntry(edit.pageId).content.applyEdit({ ...edit, added }))
   }
 
@@ -112,9 +93,17 @@ export const getPageContents = memoizeByScope(({ services, notices, i18n }: Runt
     return [...entries.values()].map((entry) => entry.content)
   }
 
+  function unlinkCachedItems(): void {
+    for (const content of listCachedPages()) {
+      const items = filterItems(content.listItems(), audioLinks.hasDeletedRecording)
+      if (countItems(items) > 0) applyEdit({ pageId: content.pageId, removed: items, added: items })
+    }
+  }
+
   return {
     applyEdit,
     listCachedPages,
+    detachRecording: audioLinks.detachRecording,
     /** Reports the edits of every page. */
     subscribeToChanges: changes.addListener,
     /** Returns at once, and starts loading if needed. The page can be edited while it loads. */
@@ -129,18 +118,5 @@ export const getPageContents = memoizeByScope(({ services, notices, i18n }: Runt
     hasUnsavedEdits: (pageId: number): boolean => (entries.get(pageId)?.unsavedEditCount ?? 0) > 0,
     /** Frees a page that has been deleted for good. */
     forgetPage: (pageId: number): void => void entries.delete(pageId),
-    /** Unlinks a deleted recording from the items in memory, and from those that undo restores. */
-    detachRecording(recordingId: number): void {
-      deletedRecordingIds.add(recordingId)
-      for (const content of listCachedPages()) {
-        const { strokes, images } = content.listItems()
-        const items = {
-          strokes: strokes.filter(hasDeletedRecording),
-          images: images.filter(hasDeletedRecording),
-        }
-        if (countItems(items) > 0)
-          applyEdit({ pageId: content.pageId, removed: items, added: items })
-      }
-    },
   }
 })

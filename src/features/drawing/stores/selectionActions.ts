@@ -10,7 +10,7 @@ import {
 import { getBoxBounds, getBoxCenter } from '@/ink/geometry/orientedBox'
 import { createPivotTransform, createTranslation } from '@/ink/geometry/transform'
 import { getPageLayout, type PageFrame, type PageLayout } from '@/ink/layout/pageLayout'
-import { countItems } from '@/ink/model/pageItems'
+import { countItems, filterItems } from '@/ink/model/pageItems'
 import { getPageFrame } from '@/ink/tools/pageFrames'
 import { canRotateSelection, createSelection, type Selection } from '@/ink/tools/selection'
 import { clampSelectionScale } from '@/ink/tools/selectionTool'
@@ -53,9 +53,7 @@ export const getSelectionActions = memoizeByScope((session: NoteSession) => {
     selectAllItems(): void {
       finishGesture()
       const page = editor.getPage(pageList.store.getState().currentPageId)
-      const isVisible = createVisibilityPredicate(session)
-      const { strokes, images } = page.listItems()
-      const items = { strokes: strokes.filter(isVisible), images: images.filter(isVisible) }
+      const items = filterItems(page.listItems(), createVisibilityPredicate(session))
       if (page.isLoaded && countItems(items) > 0) {
         overlay.setState({ selection: createSelection(page.pageId, items) })
       } else {

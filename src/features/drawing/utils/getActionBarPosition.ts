@@ -2,8 +2,6 @@ import type { ViewportTransform } from '@/ink/layout/viewportGeometry'
 import type { Bounds, Point, Size } from '@/types/geometry'
 import { clampNumber } from '@/utils/clampNumber'
 
-const EDGE_MARGIN = 8
-
 interface ActionBarLayout {
   /** In document coordinates. */
   selectionBounds: Bounds
@@ -22,11 +20,11 @@ export function getActionBarPosition(
   const centerX = ((selectionBounds.minX + selectionBounds.maxX) / 2) * zoom + translateX
   const belowY = selectionBounds.maxY * zoom + translateY + clearance
   const aboveY = selectionBounds.minY * zoom + translateY - clearance - barSize.height
-  const minY = contentArea.minY + EDGE_MARGIN
-  const maxY = contentArea.maxY - EDGE_MARGIN - barSize.height
-  const maxX = contentArea.maxX - EDGE_MARGIN - barSize.width
+  const { minX, minY } = contentArea
+  const maxY = contentArea.maxY - barSize.height
+  const maxX = contentArea.maxX - barSize.width
   return {
-    x: Math.round(clampNumber(centerX - barSize.width / 2, contentArea.minX + EDGE_MARGIN, maxX)),
+    x: Math.round(clampNumber(centerX - barSize.width / 2, minX, maxX)),
     y: Math.round(clampNumber(belowY > maxY && aboveY >= minY ? aboveY : belowY, minY, maxY)),
   }
 }
