@@ -1,15 +1,25 @@
 import type { BindingSpec, Database } from '@sqlite.org/sqlite-wasm'
-import type { SqlDatabase, SqlRow, SqlStatement } from '@/services/SqlDatabase'
+import type { SqlDatabase, SqlRow, SqlStatement, SqlValue } from '@/services/SqlDatabase'
 
 /** Runs statements on an open sqlite-wasm database. */
 export function createWasmConnection(database: Database): Omit<SqlDatabase, 'openConnection'> {
   function runStatement({ sql, parameters }: SqlStatement): SqlRow[] {
-    return database.exec({
-      sql,
-      bind: parameters as BindingSpec,
-      rowMode: 'object',
-      returnValue: 'resultRows',
-    }) as SqlRow[]
+    // `exec` steps a statement without result columns only once, which cuts `incremental_vacuum` short.
+    const statement = database.prepare(sql)
+    try {
+      if (parameters.length > 0) statement.bind(parameters as BindingSpec)
+      const rows: SqlRow[] = []
+      let columnNames: string[] | undefined
+      while (statement.step()) {
+        columnNames ??= statement.columnCount > 0 ? statement.getColumnNames() : []
+        const row: SqlRow = {}
+        columnNames.forEach((name, index) => (row[name] = statement.get(index) as SqlValue))
+        if (columnNames.length > 0) rows.push(row)
+      }
+      return rows
+    } finally {
+      statement.finalize()
+    }
   }
 
   return {
