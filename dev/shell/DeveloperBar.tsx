@@ -39,6 +39,7 @@ export function DeveloperBar({ api, device }: DeveloperBarProps): ReactElement {
       <span>Browser preview</span>
       <button popoverTarget="developer-menu">Developer menu</button>
       <div id="developer-menu" popover="auto" ref={menuRef}>
+        <button onClick={() => runCommand(api.createSampleNotes)}>Load sample notes</button>
         <button onClick={() => runCommand(api.interruptAudio)}>Simulate an incoming call</button>
         <button onClick={() => runCommand(sendAppToBackground)}>Switch to another app</button>
         <hr />
