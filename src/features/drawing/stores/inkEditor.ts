@@ -6,6 +6,8 @@ import type { Command } from '@/history/createHistory'
 import { buildIdeaHandovers } from '@/ink/commands/buildIdeaHandovers'
 import type { EditTransaction, ItemIdentity } from '@/ink/commands/InkEditor'
 import { invertEdit, mergeEdits } from '@/ink/commands/pageEdits'
+import { getPageLayout } from '@/ink/layout/pageLayout'
+import type { PageContent } from '@/ink/model/createPageContent'
 import type { PageEdit } from '@/ink/model/PageEdit'
 import { countItems, getItemBounds } from '@/ink/model/pageItems'
 import { createEmitter } from '@/utils/createEmitter'
@@ -24,6 +26,12 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
   const { runtime } = session
   const contents = getPageContents(runtime)
   const historySteps = createEmitter()
+
+  /** Omits deleted pages, which stay in memory for undo. */
+  function listCachedPages(): PageContent[] {
+    const { framesByPageId } = getPageLayout(getPageList(session).store.getState().pages)
+    return contents.listCachedPages().filter(({ pageId }) => framesByPageId.has(pageId))
+  }
 
   function saveEdits(edits: readonly PageEdit[], prerequisites: readonly Statement[] = []): void {
     const releases = edits.map(({ pageId }) => contents.markUnsaved(pageId))
@@ -72,7 +80,7 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       applyEdit,
       commitEdits() {
         if (edits.length === 0) return
-        buildIdeaHandovers(edits, contents.listCachedPages()).forEach(applyEdit)
+        buildIdeaHandovers(edits, listCachedPages()).forEach(applyEdit)
         session.history.executeCommand(createCommand(mergeEdits(edits), prerequisites))
         releases.forEach((releasePage) => releasePage())
       },
@@ -90,6 +98,7 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       id: runtime.database.allocateId('image_items'),
       uuid: createUuid(),
     }),
+    listCachedPages,
     beginTransaction,
     executeEdits(edits: readonly PageEdit[], prerequisites?: readonly Statement[]): void {
       const transaction = beginTransaction(prerequisites)

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
 import { getPlayer } from '@/features/playback/stores/player'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSettings } from '@/features/settings/stores/settings'
+import { deleteLoadedPage } from '@/workflows/deleteLoadedPage'
 import { createInkTestSession } from '../../../../test/support/createInkTestSession'
 
 beforeEach(() => void vi.useFakeTimers())
@@ -88,6 +89,14 @@ describe('ideas', () => {
     ink.sendBatch('cancel', [])
     await drawLine(200, 100)
     expect(getIdeaStarts()).toEqual([true, true])
+  })
+
+  test('a stroke starts the idea if the page with its first stroke was just deleted', async () => {
+    const { ink, session, drawLine, getIdeaStarts } = await createRecordingSession()
+    await drawLine(100, 1000)
+    await deleteLoadedPage(session, ink.getPageIds()[0])
+    await drawLine(100, 300)
+    expect(getIdeaStarts()).toEqual([true])
   })
 
   test('a duplicate adds no marker', async () => {

@@ -1,10 +1,11 @@
+import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getIdeaKey } from '@/ink/model/createIdeaIndex'
 import type { Stroke } from '@/ink/model/pageItems'
 import type { StrokeStamp } from '@/ink/tools/penTool'
 import type { Runtime } from '@/runtime/Runtime'
 import { memoizeByScope } from '@/utils/memoizeByScope'
-import { getPageContents } from './pageContents'
+import { getInkEditor } from './inkEditor'
 
 /** A longer time from pen-up to the next pen-down starts an idea. */
 export const IDEA_PAUSE_MS = 1500
@@ -22,12 +23,12 @@ export const getStrokeStamper = memoizeByScope((runtime: Runtime) => {
 
   return {
     /** `penDownTimeMs` is monotonic. */
-    createStamp(noteId: number, penDownTimeMs: number): StrokeStamp {
-      const position = getRecorder(runtime).getAudioPosition(noteId, penDownTimeMs)
+    createStamp(session: NoteSession, penDownTimeMs: number): StrokeStamp {
+      const position = getRecorder(runtime).getAudioPosition(session.noteId, penDownTimeMs)
       const recordingId = position?.recordingId ?? null
       const ideaIndex = position && getIdeaIndex(position.recordingId, penDownTimeMs)
       const ideaKey = getIdeaKey({ recordingId, ideaIndex })
-      const pages = getPageContents(runtime).listCachedPages()
+      const pages = getInkEditor(session).listCachedPages()
       return {
         startTime: Math.round(clock.getWallTimeMs() - clock.getMonotonicTimeMs() + penDownTimeMs),
         recordingId,

@@ -70,7 +70,7 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
     getRecorder(runtime).notifyPenDown()
     return startPenGesture(context, origin, {
       style: { tool, ...settingsStore.getState()[`${tool}Style`] },
-      stamp: stamper.createStamp(session.noteId, origin.timeMs),
+      stamp: stamper.createStamp(session, origin.timeMs),
       onStrokeAdded: (stroke) => stamper.registerStroke(stroke, origin.timeMs),
     })
   }
