@@ -14,7 +14,7 @@ import { getPageList } from '@/features/pages/stores/pageList'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
 import type { Page } from '@/types/entities'
-import { getRowHeight, getThumbnailSize, THUMBNAIL_INSET } from './getPageRowLayout'
+import { CAPTION_HEIGHT, getRowHeight, getThumbnailSize, THUMBNAIL_INSET } from './getPageRowLayout'
 import { PageMenuItems } from './PageMenuItems'
 
 export const DRAG_DELAY_MS = 300
@@ -112,7 +112,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    height: MIN_TOUCH_TARGET,
+    height: CAPTION_HEIGHT,
+    // Nearer to its own thumbnail than to the next one.
+    top: -spacing.sm,
+    pointerEvents: 'box-none',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },

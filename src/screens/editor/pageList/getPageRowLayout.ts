@@ -5,6 +5,8 @@ import type { Size } from '@/types/geometry'
 /** Around a thumbnail, for the outline of the current page. */
 export const THUMBNAIL_INSET = 4
 
+export const CAPTION_HEIGHT = MIN_TOUCH_TARGET
+
 const MAX_THUMBNAIL_ASPECT_RATIO = 1.5
 
 export interface PageRowLayout {
@@ -22,7 +24,7 @@ export function getThumbnailSize(page: Page, panelWidth: number): Size {
 
 export function getRowHeight(page: Page, panelWidth: number): number {
   const buttonHeight = getThumbnailSize(page, panelWidth).height + 2 * THUMBNAIL_INSET
-  return Math.max(buttonHeight, MIN_TOUCH_TARGET) + MIN_TOUCH_TARGET
+  return Math.max(buttonHeight, MIN_TOUCH_TARGET) + CAPTION_HEIGHT
 }
 
 /** Exact offsets let the list open at any page without measuring the rows above it. */

@@ -14,10 +14,12 @@ export function PanelHeader({
   children: ReactNode
 }): ReactElement {
   const { t } = useTranslation()
+  // A docked page list leaves its narrow header to the note's title.
+  const hasCloseButton = panel.name === 'transcript' || panel.mode === 'overlay'
   return (
     <View style={useStyles().header}>
       {children}
-      {panel.mode === 'overlay' && (
+      {hasCloseButton && (
         <IconButton
           icon="x"
           label={t(`editor.panels.${panel.name}.close`)}
