@@ -50,13 +50,16 @@ export function createArchiver(fileStore: FileStore): Archiver {
     })
   }
 
-  async function listFileEntries(archivePath: FilePath): Promise<FileEntry[]> {
+  async function listFileEntries(
+    archivePath: FilePath,
+    filenameValidation: 'strict' | 'tolerant'
+  ): Promise<FileEntry[]> {
     const byteSize = (await fileStore.getByteSize(archivePath)) ?? 0
     const reader = new ZipReader(new FileStoreReader(fileStore, archivePath, byteSize), {
       useWebWorkers: false,
       checkCrc32: true,
     })
-    const entries = await reader.getEntries({ filenameValidation: 'strict' })
+    const entries = await reader.getEntries({ filenameValidation })
     return entries.filter((entry) => !entry.directory)
   }
 
@@ -85,7 +88,7 @@ export function createArchiver(fileStore: FileStore): Archiver {
     { archivePath, directory, password, signal, onProgress }: ArchiveRequest,
     onWriteError: (error: unknown) => void
   ): Promise<void> {
-    const entries = await listFileEntries(archivePath)
+    const entries = await listFileEntries(archivePath, 'strict')
     const totalByteCount = sumUncompressedSizes(entries)
     let completedByteCount = 0
     for (const entry of entries) {
@@ -102,7 +105,7 @@ export function createArchiver(fileStore: FileStore): Archiver {
     // zip.js rejects with the signal's reason, and callers expect `CancellationError`.
     createArchive: (request) => writeArchive(request).finally(() => throwIfAborted(request.signal)),
     inspectArchive: (archivePath) =>
-      listFileEntries(archivePath).then(
+      listFileEntries(archivePath, 'tolerant').then(
         (entries) => ({
           status: 'readable',
           isEncrypted: entries.some((entry) => entry.encrypted),
