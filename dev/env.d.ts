@@ -1,4 +1,4 @@
 interface ImportMetaEnv {
-  /** Empty unless `WHISPER_MODEL_PATH` was set when Vite started. */
-  readonly WHISPER_MODEL_URL: string
+  /** Whether `WHISPER_MODEL_PATH` was set when Vite started. */
+  readonly HAS_WHISPER_MODEL: boolean
 }

@@ -34,14 +34,16 @@ function getWhisperModelPath(): string | null {
 
 export default defineConfig(({ mode }) => {
   const whisperModelPath = getWhisperModelPath()
-  const whisperModelUrl = '/whisper/model.bin'
   const staticFiles = new Map(
     PDF_RESOURCE_DIRECTORIES.map((name) => [
       `/pdfjs/${name}`,
       resolveProjectPath(`node_modules/pdfjs-dist/${name}`),
     ])
   )
-  if (whisperModelPath) staticFiles.set(whisperModelUrl, whisperModelPath)
+  if (whisperModelPath) {
+    staticFiles.set('/whisper', resolveProjectPath('node_modules/@transcribe/shout/src/shout'))
+    staticFiles.set('/whisper/model.bin', whisperModelPath)
+  }
 
   return {
     root: resolveProjectPath('dev'),
@@ -52,11 +54,11 @@ export default defineConfig(({ mode }) => {
     define: {
       global: 'globalThis',
       __DEV__: JSON.stringify(mode === 'development'),
-      'import.meta.env.WHISPER_MODEL_URL': JSON.stringify(whisperModelPath ? whisperModelUrl : ''),
+      'import.meta.env.HAS_WHISPER_MODEL': JSON.stringify(whisperModelPath !== null),
     },
     optimizeDeps: {
-      // These locate their own WebAssembly and worker files through `import.meta.url`.
-      exclude: ['@sqlite.org/sqlite-wasm', '@transcribe/shout'],
+      // It locates its own WebAssembly and worker files through `import.meta.url`.
+      exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
         resolve: { extensions: moduleResolution.extensions },
         moduleTypes: { '.js': 'jsx' as const },

@@ -2,8 +2,9 @@ import type { RecorderEvent } from '@/services/AudioEngine'
 import type { FilePath, FileStore } from '@/services/FileStore'
 import { clampNumber } from '@/utils/clampNumber'
 import { getErrorMessage } from '@/utils/getErrorMessage'
+import { computeDecibels } from './computeDecibels'
 import { openCaptureGraph } from './openCaptureGraph'
-import { MAX_SAMPLE_VALUE, SAMPLES_PER_MS } from './wavFormat'
+import { SAMPLES_PER_MS } from './wavFormat'
 
 const LEVEL_RANGE_DECIBELS = 60
 
@@ -20,12 +21,6 @@ export interface Capture {
   resumeCapture(): void
   interruptCapture(): Promise<void>
   stopCapture(): Promise<void>
-}
-
-function computeLevel(samples: Int16Array): number {
-  const meanSquare = samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length
-  const decibels = 20 * Math.log10(Math.sqrt(meanSquare) / MAX_SAMPLE_VALUE)
-  return clampNumber(1 + decibels / LEVEL_RANGE_DECIBELS, 0, 1)
 }
 
 /** Appends each 100 ms of captured audio to `capturePath` and flushes it. */
@@ -50,7 +45,8 @@ export async function startCapture(options: CaptureOptions): Promise<Capture> {
     if (state !== 'capturing') return
     // Listeners anchor the position to the time of the event, and a busy main thread delays chunks.
     const positionMs = Math.floor(sampleCount / SAMPLES_PER_MS + ageMs)
-    onEvent({ type: 'progress', positionMs, level: computeLevel(samples) })
+    const level = clampNumber(1 + computeDecibels(samples) / LEVEL_RANGE_DECIBELS, 0, 1)
+    onEvent({ type: 'progress', positionMs, level })
   }
 
   async function pauseCapture(): Promise<number> {

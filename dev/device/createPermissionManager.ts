@@ -4,7 +4,7 @@ import { showSystemDialog } from '../shell/showSystemDialog'
 import type { SimulatedDevice } from './createSimulatedDevice'
 import type { MicrophoneSource } from './parsePreviewOptions'
 
-const TRANSCRIPTION_NOTE = import.meta.env.WHISPER_MODEL_URL
+const TRANSCRIPTION_NOTE = import.meta.env.HAS_WHISPER_MODEL
   ? 'Whisper transcribes either one, in this browser.'
   : 'Only the sample talk gets a transcript here. To transcribe your own voice, start the preview with WHISPER_MODEL_PATH set.'
 

@@ -1,5 +1,3 @@
-import { buildAssetInsert } from '@/database/assets'
-import { createAssetPath } from '@/database/filePaths'
 import { importPdf } from '@/features/documents/api/importPdf'
 import { createNotebook } from '@/features/notebooks/api/createNotebook'
 import { createNote } from '@/features/notes/api/createNote'
@@ -12,7 +10,8 @@ import { closeNote } from '@/workflows/closeNote'
 import { openNote } from '@/workflows/openNote'
 import { writeInkStrokes } from '../../test/fixtures/createInkNote'
 import type { InkDocumentStroke } from '../../test/fixtures/InkDocument'
-import { AUDIO_FORMAT, createWavBlob, getPcmDurationMs } from '../audio/wavFormat'
+import { getPcmDurationMs } from '../audio/wavFormat'
+import { addRecording } from './addRecording'
 import { createSampleDeck } from './createSampleDeck'
 import { writeSections, writeSlideAnnotation, writeTalkNotes } from './sampleInk'
 import { loadSampleTalkSamples } from './sampleTalk'
@@ -59,35 +58,10 @@ async function createDeckNote(runtime: Runtime, notebookId: number): Promise<voi
   await writeFirstPage(runtime, { noteId }, writeSlideAnnotation())
 }
 
-/** The recording is left `pending`, so the app transcribes it as it would any other. */
 async function createTalkNote(runtime: Runtime, notebookId: number): Promise<void> {
-  const { database, services } = runtime
   const noteId = await createTitledNote(runtime, notebookId, 'Library planning')
   const pcm = new Blob([await loadSampleTalkSamples()])
-  const bytes = new Uint8Array(await createWavBlob(pcm).arrayBuffer())
-  const filePath = createAssetPath(AUDIO_FORMAT.finalExtension)
-  const createdAt = services.clock.getWallTimeMs()
-  const asset = buildAssetInsert(database, {
-    kind: 'audio',
-    filePath,
-    byteSize: bytes.length,
-    createdAt,
-  })
-  const recordingId = database.allocateId('recordings')
-  const recordingInsert = database.query.insertInto('recordings').values({
-    id: recordingId,
-    uuid: createUuid(),
-    note_id: noteId,
-    asset_id: asset.assetId,
-    started_at: createdAt,
-    duration_ms: getPcmDurationMs(pcm),
-    state: 'finished',
-    language: 'en-US',
-  })
-  await services.fileStore.writeBytes(filePath, bytes)
-  await database.commitBatch([asset.statement, recordingInsert], {
-    topics: ['recordings', 'notes'],
-  })
+  const recordingId = await addRecording(runtime, noteId, pcm)
   await writeFirstPage(runtime, { noteId, recordingId }, writeTalkNotes(getPcmDurationMs(pcm)))
 }
 

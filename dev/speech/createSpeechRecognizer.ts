@@ -16,7 +16,9 @@ import type { SpeechEngine } from './SpeechEngine'
 const SLOW_RECOGNIZER_DELAY_MS = 5000
 
 async function createEngine(): Promise<SpeechEngine> {
-  return createSampleTalkEngine(await loadSampleTalkSamples())
+  return import.meta.env.HAS_WHISPER_MODEL
+    ? (await import('./createWhisperEngine')).createWhisperEngine()
+    : createSampleTalkEngine(await loadSampleTalkSamples())
 }
 
 export function createSpeechRecognizer(
