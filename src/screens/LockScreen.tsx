@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { AppLogo } from '@/components/AppLogo'
 import { Button } from '@/components/Button'
@@ -56,15 +56,7 @@ export function LockScreen(): ReactElement {
   const styles = useStyles()
   const isLocked = useStore(getLock(useRuntime()).store, (state) => state.isLocked)
 
-  useEffect(() => {
-    Keyboard.dismiss()
-    // Android's Back would otherwise close the screen under this one.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp()
-      return true
-    })
-    return () => subscription.remove()
-  }, [])
+  useEffect(() => Keyboard.dismiss(), [])
 
   return (
     <ScrollView

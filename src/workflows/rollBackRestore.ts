@@ -1,3 +1,4 @@
+import { deleteUnreferencedAssets } from '@/database/assets'
 import type { Runtime } from '@/runtime/Runtime'
 import { deleteNotes } from './deleteNote'
 
@@ -25,4 +26,6 @@ export async function rollBackRestore(runtime: Runtime): Promise<void> {
       query.deleteFrom('restore_journal'),
     ]
   )
+  // A note's assets are inserted before the rows that reference them.
+  await deleteUnreferencedAssets(runtime.database, runtime.services.fileStore)
 }

@@ -1,7 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { getLock, isContentHidden } from '@/features/lock/stores/lock'
 import type { RootStackParamList } from '@/navigation/types'
+import { useRuntime } from '@/runtime/useRuntime'
 import { useTheme } from '@/theme/useTheme'
 import { EditorScreen } from '../EditorScreen'
 import { LibraryScreen } from '../LibraryScreen'
@@ -15,10 +17,17 @@ const Stack = createNativeStackNavigator<RootStackParamList>()
 
 export function RootNavigator(): ReactElement {
   const { colors } = useTheme()
+  const lock = getLock(useRuntime())
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.surface } }}
+        screenListeners={{
+          // Android's Back would otherwise close the screen under the Lock screen.
+          beforeRemove: (event) => {
+            if (isContentHidden(lock.store.getState())) event.preventDefault()
+          },
+        }}
         screenLayout={({ route, navigation, children }) => (
           <ProtectedContent>
             <CrashBoundary

@@ -1,0 +1,70 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { createPopulatedNote } from '../../../../test/fixtures/createPopulatedNote'
+import { createTestRuntime } from '../../../../test/support/createTestRuntime'
+import { writeBackupEntries } from '../api/writeBackupEntries'
+import { BackupError } from '../BackupError'
+import { decodeChunk } from './chunkCodec'
+import { parseManifest } from './manifest'
+
+const JSON_TOKEN = /"(?:[^"\\]|\\.)*"|[-\d.e]+|null|[^\s]/g
+
+/** Replaces a few tokens of `text` with arbitrary JSON values or arbitrary text. */
+function createMutationArbitrary(text) {
+  const tokens = text.match(JSON_TOKEN)
+  const replacement = fc.oneof(
+    fc.json({ maxDepth: 2 }),
+    fc.string(),
+    fc.constantFrom('1e999', '"../1"', '"__proto__"', '-1')
+  )
+  return fc
+    .array(fc.tuple(fc.nat(tokens.length - 1), replacement), { minLength: 1, maxLength: 3 })
+    .map((mutations) => {
+      const mutatedTokens = [...tokens]
+      for (const [index, token] of mutations) mutatedTokens[index] = token
+      return mutatedTokens.join('')
+    })
+}
+
+function parseOrReject(parseText) {
+  try {
+    return parseText()
+  } catch (error) {
+    expect(error).toBeInstanceOf(BackupError)
+    return null
+  }
+}
+
+test('a mutated manifest or chunk gives safe values or a BackupError', async () => {
+  const { runtime, services } = await createTestRuntime()
+  await createPopulatedNote(runtime)
+  await writeBackupEntries(runtime, null, 'temporary', {})
+  const manifestText = await services.fileStore.readText('temporary/manifest.json')
+
+  fc.assert(
+    fc.property(createMutationArbitrary(manifestText), (text) => {
+      const assets =
+        parseOrReject(() => parseManifest(text))?.notes.flatMap((note) => note.assets) ?? []
+      return assets.every(({ entry, extension }) => /^\d+\.\w+$/.test(`${entry}.${extension}`))
+    }),
+    { seed: 3, numRuns: 1000 }
+  )
+
+  const ids = { assets: [7, 8, 9], pages: [7, 8, 9], recordings: [7] }
+  for (const { entry, table } of parseManifest(manifestText).notes[0].chunks) {
+    fc.assert(
+      fc.property(
+        createMutationArbitrary(await services.fileStore.readText(`temporary/${entry}`)),
+        (text) => {
+          const cells = (parseOrReject(() => decodeChunk(table, text, ids)) ?? []).flatMap(
+            Object.entries
+          )
+          return cells.every(
+            ([column, value]) => !column.endsWith('_id') || [null, 7, 8, 9].includes(value)
+          )
+        }
+      ),
+      { seed: 3, numRuns: 150 }
+    )
+  }
+})

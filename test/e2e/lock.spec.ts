@@ -1,0 +1,73 @@
+import { findAccessibilityViolations } from './support/findAccessibilityViolations'
+import { expect, test } from './support/fixtures'
+
+async function turnLockOn(app, promptCount = 1) {
+  await app.getButton('Settings').click()
+  const lockSwitch = app.page.getByRole('switch', { name: 'App lock' })
+  await lockSwitch.click()
+  for (let index = 0; index < promptCount; index++) await app.enterPasscode()
+  await expect(lockSwitch).toBeChecked()
+  await app.getButton('Back').click()
+}
+
+async function reopenApp(app) {
+  await app.setAppState('background')
+  await app.setAppState('active')
+}
+
+test('a return from the background hides the note and its open dialog until authentication succeeds, while recording goes on', async ({
+  app,
+  page,
+}) => {
+  await turnLockOn(app)
+  await app.createNote()
+  await app.getButton('Record').click()
+  await app.getButton('More').click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Rename/ })
+    .click()
+  await page.getByRole('textbox').fill('Merger terms')
+
+  await reopenApp(app)
+  await app.enterPasscode('0000')
+  await expect(page.getByText("Couldn't verify that it's you")).toBeVisible()
+  await expect(page.getByTestId('page-canvas')).toBeHidden()
+  expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Merger|Untitled|Pen/)
+  expect(await findAccessibilityViolations(page)).toEqual([])
+  await expect(app.getButton('Stop')).toBeVisible()
+
+  await app.getButton('Unlock').click()
+  await app.enterPasscode()
+  await expect(page.getByRole('textbox')).toHaveValue('Merger terms')
+  expect(await app.queryDatabase('SELECT state FROM recordings')).toEqual([{ state: 'recording' }])
+})
+
+test('the app launches locked, and offers the passcode when no biometrics are enrolled', async ({
+  app,
+  page,
+}) => {
+  await turnLockOn(app)
+  await app.reloadApp()
+  await app.getButton('Cancel').click()
+  await app.setConditions({ screenLock: 'passcode' })
+  await reopenApp(app)
+  await expect(page.getByText('Set up Face ID or Touch ID in device settings')).toBeVisible()
+  await expect(page.getByText('No notes yet')).toBeHidden()
+
+  await app.getButton('Unlock').click()
+  await app.enterPasscode()
+  await expect(page.getByText('No notes yet')).toBeVisible()
+})
+
+test.describe('on Android', () => {
+  test.use({ previewOptions: { system: 'android', microphone: undefined } })
+
+  test('the microphone prompt does not lock the app', async ({ app, page }) => {
+    await turnLockOn(app, 2)
+    await app.createNote()
+    await app.getButton('Record').click()
+    await page.getByRole('button', { name: /sample talk/ }).click()
+    await expect(app.getButton('Pause recording')).toBeVisible()
+  })
+})
