@@ -4,7 +4,7 @@ import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList, { type ReorderableListProps } from 'react-native-reorderable-list'
 
 /** The `delayLongPress` of a row that starts a drag with `useReorderableDrag`. */
-export const DRAG_DELAY_MS = 350
+export const DRAG_DELAY_MS = 300
 
 /** A list whose rows can be dragged after a long press. */
 export function DraggableList<Item>(

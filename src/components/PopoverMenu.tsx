@@ -1,21 +1,12 @@
-import {
-  createContext,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react'
-import { Easing, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import Popover, { PopoverMode, PopoverPlacement } from 'react-native-popover-view'
+import { createContext, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { spacing } from '@/theme/tokens'
+import type { Rectangle, Size } from '@/types/geometry'
 import { FloatingCard } from './FloatingCard'
+import { Backdrop } from './modal/Backdrop'
+import { getMenuPosition } from './modal/getMenuPosition'
 import { ModalLayer } from './modal/ModalLayer'
-
-const PLACEMENTS = [PopoverPlacement.BOTTOM, PopoverPlacement.TOP, PopoverPlacement.AUTO]
-const ARROW_SIZE = { width: 0, height: 0 }
-const ANIMATION_CONFIG = { duration: 100, easing: Easing.out(Easing.cubic) }
 
 /** Closes the enclosing menu. */
 export const CloseMenuContext = createContext<(() => void) | null>(null)
@@ -35,60 +26,49 @@ export function PopoverMenu({
   renderAnchor,
   children,
 }: PopoverMenuProps): ReactElement {
-  // The anchor is mounted before the menu can open.
-  const anchorRef = useRef<View>(null) as RefObject<View>
+  const insets = useSafeAreaInsets()
+  const anchorRef = useRef<View>(null)
   const [isOpen, setIsOpen] = useState(false)
-  const closeMenu = (): void => setIsOpen(false)
+  const [layout, setLayout] = useState<{ anchor: Rectangle; windowSize: Size } | null>(null)
+
+  function closeMenu(): void {
+    setIsOpen(false)
+    setLayout(null)
+  }
+
+  /** Runs when the layer appears, and after a rotation. */
+  function measureAnchor({ nativeEvent: { layout: windowSize } }: LayoutChangeEvent): void {
+    anchorRef.current?.measureInWindow((x, y, anchorWidth, height) =>
+      setLayout({ anchor: { x, y, width: anchorWidth, height }, windowSize })
+    )
+  }
+
   return (
     <View ref={anchorRef} collapsable={false}>
       {renderAnchor(() => setIsOpen(true))}
       {isOpen && (
         <ModalLayer label={label} onClose={closeMenu}>
-          <AnchoredCard anchorRef={anchorRef} width={width} onClose={closeMenu}>
-            <CloseMenuContext value={closeMenu}>
-              {typeof children === 'function' ? children(closeMenu) : children}
-            </CloseMenuContext>
-          </AnchoredCard>
+          <View style={StyleSheet.absoluteFill} onLayout={measureAnchor}>
+            <Backdrop isTransparent onPress={closeMenu} />
+            {layout && (
+              <FloatingCard
+                style={[
+                  styles.card,
+                  getMenuPosition(layout.anchor, width, layout.windowSize, insets),
+                ]}
+              >
+                <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+                  <CloseMenuContext value={closeMenu}>
+                    {typeof children === 'function' ? children(closeMenu) : children}
+                  </CloseMenuContext>
+                </ScrollView>
+              </FloatingCard>
+            )}
+          </View>
         </ModalLayer>
       )}
     </View>
   )
 }
 
-interface AnchoredCardProps {
-  anchorRef: RefObject<View>
-  width: number
-  onClose: () => void
-  children: ReactNode
-}
-
-function AnchoredCard({ anchorRef, width, onClose, children }: AnchoredCardProps): ReactElement {
-  const insets = useSafeAreaInsets()
-  const maxWidth = useWindowDimensions().width - insets.left - insets.right - 2 * spacing.md
-  return (
-    <Popover
-      isVisible
-      mode={PopoverMode.JS_MODAL}
-      from={anchorRef}
-      placement={PLACEMENTS}
-      offset={spacing.xs}
-      arrowSize={ARROW_SIZE}
-      animationConfig={ANIMATION_CONFIG}
-      displayAreaInsets={insets}
-      backgroundStyle={styles.transparent}
-      popoverStyle={styles.transparent}
-      onRequestClose={onClose}
-    >
-      <FloatingCard style={[styles.card, { width: Math.min(width, maxWidth) }]}>
-        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
-      </FloatingCard>
-    </Popover>
-  )
-}
-
-const styles = StyleSheet.create({
-  transparent: { backgroundColor: 'transparent', overflow: 'visible' },
-  card: { flexShrink: 1, padding: spacing.xs },
-})
+const styles = StyleSheet.create({ card: { position: 'absolute', padding: spacing.xs } })

@@ -62,12 +62,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       onOpenSettings={openSettings}
     />
   )
-  const isDrawerVisible = isCompact && isDrawerOpen
   return (
     <View style={styles.screen}>
       {!isCompact && sidebar}
       <View
-        aria-hidden={isDrawerVisible}
         style={[
           styles.content,
           {
@@ -92,7 +90,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
           onRequestDialog={requestDialog}
         />
       </View>
-      {isDrawerVisible && (
+      {isCompact && isDrawerOpen && (
         <Drawer label={t('library.notebooks')} onClose={() => setIsDrawerOpen(false)}>
           {sidebar}
         </Drawer>

@@ -27,7 +27,10 @@ export async function createSearchableNote(
   const { database } = runtime
   const noteId = await createNote(runtime, notebookId)
   const [{ id: pageId }] = await listPages(runtime, noteId)
-  const recordingId = label || transcript ? await createTestRecording(runtime, noteId) : null
+  const recordingId =
+    label || transcript
+      ? await createTestRecording(runtime, noteId, { transcript_state: 'done' })
+      : null
   if (title) await renameNote(runtime, noteId, title)
   if (transcript) await createTestTranscript(runtime, recordingId, transcript)
   if (slideText) {

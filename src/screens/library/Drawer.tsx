@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, StyleSheet, View } from 'react-native'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import Animated, { SlideInLeft } from 'react-native-reanimated'
 import { Backdrop } from '@/components/modal/Backdrop'
+import { ModalLayer } from '@/components/modal/ModalLayer'
 
 const ENTERING_ANIMATION = SlideInLeft.duration(180)
 
@@ -11,29 +12,14 @@ interface DrawerProps {
   children: ReactNode
 }
 
-/** Part of the screen and not a native modal, so that menus and dialogs can open above it. */
 export function Drawer({ label, onClose, children }: DrawerProps): ReactElement {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
-      return true
-    })
-    return () => subscription.remove()
-  }, [onClose])
-
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={label}
-      style={StyleSheet.absoluteFill}
-      onAccessibilityEscape={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <Backdrop onPress={onClose} />
       <Animated.View entering={ENTERING_ANIMATION} style={styles.panel}>
         {children}
       </Animated.View>
-    </View>
+    </ModalLayer>
   )
 }
 

@@ -14,7 +14,7 @@ import { deleteNotebook } from '@/workflows/deleteNotebook'
 import type { DialogRequest } from './types'
 
 interface LibraryDialogProps {
-  request: DialogRequest
+  request: Exclude<DialogRequest, { type: 'backUpNote' }>
   onNotebookCreated: (notebookId: number) => void
   onClose: () => void
 }
