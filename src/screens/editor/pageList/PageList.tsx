@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react'
 import { StyleSheet, type FlatList, type ViewToken } from 'react-native'
-import { Gesture } from 'react-native-gesture-handler'
-import ReorderableList from 'react-native-reorderable-list'
+import { DraggableList } from '@/components/DraggableList'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { movePage } from '@/features/pages/commands/editPageList'
 import { usePageList } from '@/features/pages/hooks/usePageList'
@@ -9,7 +8,7 @@ import { findPageIndex, getPageList } from '@/features/pages/stores/pageList'
 import { spacing } from '@/theme/tokens'
 import type { Page } from '@/types/entities'
 import { getPageRowLayouts } from './getPageRowLayout'
-import { DRAG_DELAY_MS, PageRow } from './PageRow'
+import { PageRow } from './PageRow'
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90 }
 
@@ -28,8 +27,6 @@ export function PageList({ panelWidth, onPageSelected }: PageListProps): ReactEl
     () => getPageRowLayouts(pages, panelWidth, spacing.md),
     [pages, panelWidth]
   )
-  // Activating only after a row's long press leaves earlier movement to scrolling.
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), [])
   const listRef = useRef<FlatList<Page>>(null)
   const viewablePageIds = useRef<number[]>([])
 
@@ -49,15 +46,13 @@ export function PageList({ panelWidth, onPageSelected }: PageListProps): ReactEl
   useEffect(revealCurrentPage, [revealCurrentPage])
 
   return (
-    <ReorderableList
+    <DraggableList
       ref={listRef}
       data={data}
       keyExtractor={(page) => String(page.id)}
       getItemLayout={(_, index) => rowLayouts[index]}
       initialNumToRender={6}
       windowSize={3}
-      // @ts-expect-error The list takes a builder gesture, whose type name Gesture Handler 3 gave to its hook API.
-      panGesture={panGesture}
       viewabilityConfig={VIEWABILITY_CONFIG}
       // The full height lets the list scroll to a row before the rows above it have been rendered.
       contentContainerStyle={[styles.content, { minHeight: getEndOffset(rowLayouts) }]}

@@ -2,6 +2,7 @@ import { memo, use, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
+import { DRAG_DELAY_MS } from '@/components/DraggableList'
 import { IconButton } from '@/components/IconButton'
 import { PopoverMenu } from '@/components/PopoverMenu'
 import { PressGuardContext } from '@/components/PressGuardContext'
@@ -16,8 +17,6 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
 import type { Page } from '@/types/entities'
 import { CAPTION_HEIGHT, getRowHeight, getThumbnailSize, THUMBNAIL_INSET } from './getPageRowLayout'
 import { PageMenuItems } from './PageMenuItems'
-
-export const DRAG_DELAY_MS = 300
 
 interface PageRowProps {
   page: Page
@@ -54,7 +53,7 @@ export const PageRow = memo(function PageRow({
           onSelected?.()
         }}
         onLongPress={(event) => {
-          if (isPressAllowed?.(event)) startDrag()
+          if (isPressAllowed?.(event, DRAG_DELAY_MS)) startDrag()
         }}
       >
         <View style={styles.thumbnail}>
