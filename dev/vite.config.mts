@@ -49,6 +49,8 @@ export default defineConfig(({ mode }) => {
     root: resolveProjectPath('dev'),
     cacheDir: resolveProjectPath('node_modules/.vite'),
     publicDir: false as const,
+    // An unknown path is an error, since the app has no routes in its URL.
+    appType: 'mpa' as const,
     plugins: [createWorkletsPlugin(), react(), createStaticFilesPlugin(staticFiles)],
     resolve: moduleResolution,
     define: {
