@@ -4,7 +4,7 @@ import type { Stroke } from '../model/pageItems'
 import { createReplayTimeline, type ReplayTimeline } from './createReplayTimeline'
 import { isItemVisible, type InkFilter } from './inkFilter'
 
-export const UNBOUNDED_AREA: Bounds = {
+const UNBOUNDED_AREA: Bounds = {
   minX: -Infinity,
   minY: -Infinity,
   maxX: Infinity,

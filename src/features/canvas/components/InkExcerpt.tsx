@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
+import { getIdeaKey } from '@/ink/model/createIdeaIndex'
 import type { Stroke } from '@/ink/model/pageItems'
 import { buildInkExcerpt, type ExcerptPath } from '@/ink/rendering/buildInkExcerpt'
-import { UNBOUNDED_AREA } from '@/ink/rendering/createFilteredInk'
 import { useRuntime } from '@/runtime/useRuntime'
 import { useTheme } from '@/theme/useTheme'
 import type { Size } from '@/types/geometry'
@@ -12,39 +12,32 @@ import type { Size } from '@/types/geometry'
 interface InkExcerptProps extends Size {
   pageId: number
   recordingId: number
-  /** The range of `audioOffsetMs`, with `endMs` excluded. */
-  startMs: number
-  endMs: number
+  ideaIndex: number | null
 }
 
-/** A decorative picture, on white, of the first handwriting in a range of a recording. */
+/** A decorative picture, on white, of the first handwriting of an idea. */
 export function InkExcerpt(props: InkExcerptProps): ReactElement {
-  const { pageId, recordingId, startMs, endMs, width, height } = props
+  const { pageId, recordingId, ideaIndex, width, height } = props
   const runtime = useRuntime()
   const { colors } = useTheme()
   const [paths, setPaths] = useState<ExcerptPath[]>([])
 
   useEffect(() => {
+    const ideaKey = getIdeaKey({ recordingId, ideaIndex })
+    if (ideaKey === null) return
+    const isInIdea = (stroke: Stroke): boolean => getIdeaKey(stroke) === ideaKey
     const pageContents = getPageContents(runtime)
     let controller = new AbortController()
 
-    function isInRange({ recordingId: strokeRecordingId, audioOffsetMs }: Stroke): boolean {
-      if (strokeRecordingId !== recordingId || audioOffsetMs === null) return false
-      return audioOffsetMs >= startMs && audioOffsetMs < endMs
-    }
-
-    function updatePaths(): void {
+    const updatePaths = (): void => {
       controller.abort()
       controller = new AbortController()
       const { signal } = controller
       pageContents
         .loadPage(pageId)
         .then((content) => {
-          function* buildPaths(): Generator<void, ExcerptPath[]> {
-            const strokes = content.findStrokes(UNBOUNDED_AREA).filter(isInRange)
-            return yield* buildInkExcerpt(strokes, { width, height })
-          }
-          return runtime.scheduler.runTask(buildPaths(), { priority: 'background', signal })
+          const steps = buildInkExcerpt(content.listIdeaStrokes(ideaKey), { width, height })
+          return runtime.scheduler.runTask(steps, { priority: 'background', signal })
         })
         // loadPage reports its own failure, and a cancelled task has been superseded.
         .then(setPaths, () => undefined)
@@ -54,13 +47,13 @@ export function InkExcerpt(props: InkExcerptProps): ReactElement {
     const unsubscribe = pageContents.subscribeToChanges((change) => {
       const { removed, added } = change
       if (change.pageId !== pageId) return
-      if (removed.strokes.some(isInRange) || added.strokes.some(isInRange)) updatePaths()
+      if (removed.strokes.some(isInIdea) || added.strokes.some(isInIdea)) updatePaths()
     })
     return () => {
       controller.abort()
       unsubscribe()
     }
-  }, [runtime, pageId, recordingId, startMs, endMs, width, height])
+  }, [runtime, pageId, recordingId, ideaIndex, width, height])
 
   return (
     <View aria-hidden style={{ width, height, backgroundColor: colors.page }}>

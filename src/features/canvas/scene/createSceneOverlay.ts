@@ -30,8 +30,8 @@ function readReplayPosition({ runtime, noteId }: NoteSession): AudioPosition | n
   const state = player.store.getState()
   if (!state.isReplayEnabled || state.noteId !== noteId || state.recordingId === null) return null
   const positionMs = player.getPositionMs()
-  // A stroke can end after its recording does. Playback restarts from 0 only at the end.
-  const hasEnded = positionMs > 0 && player.getResumePosition()?.audioOffsetMs === 0
+  // A stroke can end after its recording does.
+  const hasEnded = positionMs >= player.getDurationMs()
   return { recordingId: state.recordingId, audioOffsetMs: hasEnded ? Infinity : positionMs }
 }
 

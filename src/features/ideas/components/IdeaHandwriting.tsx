@@ -20,8 +20,6 @@ export function IdeaHandwriting({ idea }: { idea: Idea }): ReactElement {
             // A recycled row must not show its previous idea while this one loads.
             key={key}
             {...ink}
-            startMs={idea.audioOffsetMs}
-            endMs={idea.endMs ?? Infinity}
             width={width}
             height={INK_HEIGHT}
           />
