@@ -1,9 +1,9 @@
-import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type RefObject } from 'react'
+import type { FlatList } from 'react-native'
 
 /** Returns a ref for a list that scrolls to its top whenever `resetKey` changes. */
-export function useScrollReset<Item>(resetKey: string): RefObject<FlashListRef<Item> | null> {
-  const listRef = useRef<FlashListRef<Item>>(null)
+export function useScrollReset<Item>(resetKey: string): RefObject<FlatList<Item> | null> {
+  const listRef = useRef<FlatList<Item>>(null)
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [resetKey])

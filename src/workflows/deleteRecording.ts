@@ -1,6 +1,5 @@
 import { planRecordingDeletion } from '@/features/deletion/api/deletionPlans'
 import { executeDeletion } from '@/features/deletion/api/executeDeletion'
-import { getPageContents } from '@/features/drawing/stores/pageContents'
 import { getExportDirectory } from '@/features/exports/api/shareExportFile'
 import { findRecording } from '@/features/recordings/api/listRecordings'
 import type { Runtime } from '@/runtime/Runtime'
@@ -11,11 +10,9 @@ export async function deleteRecording(runtime: Runtime, recordingId: number): Pr
   await releaseAudio(runtime, ({ id }) => id === recordingId)
   const recording = await findRecording(runtime, recordingId)
   // Stopping discards a recording that has no audio.
-  if (recording) {
-    await executeDeletion(runtime, {
-      ...planRecordingDeletion(runtime.database, recording),
-      directories: [getExportDirectory(recording.noteId)],
-    })
-  }
-  getPageContents(runtime).detachRecording(recordingId)
+  if (!recording) return
+  await executeDeletion(runtime, {
+    ...planRecordingDeletion(runtime.database, recording),
+    directories: [getExportDirectory(recording.noteId)],
+  })
 }

@@ -95,7 +95,7 @@ export function NoteCard({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { alignSelf: 'center', paddingBottom: spacing.xl },
+  card: { paddingBottom: spacing.xl },
   pressed: { opacity: 0.7 },
   frame: {
     overflow: 'hidden',

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
@@ -10,6 +9,7 @@ import { Skeleton } from '@/components/Skeleton'
 import { useScrollReset } from '@/components/useScrollReset'
 import { useDateFormatter } from '@/features/notes/hooks/useDateFormatter'
 import { spacing } from '@/theme/tokens'
+import { splitIntoChunks } from '@/utils/splitIntoChunks'
 import { getGridLayout } from './getGridLayout'
 import { NoteCard } from './NoteCard'
 import type { DialogRequest, LibraryNote } from './types'
@@ -32,17 +32,15 @@ export function NoteGrid({
 }: NoteGridProps): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const { height: windowHeight, fontScale } = useWindowDimensions()
   const formatDate = useDateFormatter()
-  const listRef = useScrollReset<LibraryNote>(`${filter.notebookId}/${filter.sort}`)
-  const { columnCount, gap, cardWidth, thumbnailHeight } = getGridLayout(
-    width,
-    useWindowDimensions().fontScale
-  )
+  const listRef = useScrollReset<LibraryNote[]>(`${filter.notebookId}/${filter.sort}`)
+  const { columnCount, gap, cardWidth, thumbnailHeight } = getGridLayout(width, fontScale)
 
   if (hasFailed) return <ErrorState title={t('library.notesFailed')} onRetry={reloadNotes} />
   if (!notes) {
     return (
-      <View style={[styles.skeletonRow, { gap, paddingHorizontal: gap }]}>
+      <View style={[styles.row, { gap, paddingHorizontal: gap }]}>
         {Array.from({ length: columnCount }, (_, index) => (
           <View key={index} style={styles.skeletonCard}>
             <Skeleton width={cardWidth} height={thumbnailHeight} />
@@ -63,35 +61,38 @@ export function NoteGrid({
       </EmptyState>
     )
   }
+  // A recycling list would leave the cards' focus order different from their visual order.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
-      data={notes}
-      numColumns={columnCount}
-      keyExtractor={(note) => String(note.id)}
-      // An edited note moves to the top, where it must be visible.
-      maintainVisibleContentPosition={{ disabled: true }}
+      data={splitIntoChunks(notes, columnCount)}
+      initialNumToRender={Math.ceil(windowHeight / thumbnailHeight) - 1}
+      windowSize={5}
       contentContainerStyle={{
-        paddingHorizontal: gap / 2,
+        paddingHorizontal: gap,
         paddingBottom: insets.bottom + 2 * spacing.xxl,
       }}
       onEndReached={loadNextBatch}
-      onEndReachedThreshold={2}
-      renderItem={({ item: note }) => (
-        <NoteCard
-          note={note}
-          width={cardWidth}
-          thumbnailHeight={thumbnailHeight}
-          formatDate={formatDate}
-          onOpen={onOpenNote}
-          onRequestDialog={onRequestDialog}
-        />
+      renderItem={({ item: rowNotes }) => (
+        <View style={[styles.row, { gap }]}>
+          {rowNotes.map((note) => (
+            <NoteCard
+              key={note.id}
+              note={note}
+              width={cardWidth}
+              thumbnailHeight={thumbnailHeight}
+              formatDate={formatDate}
+              onOpen={onOpenNote}
+              onRequestDialog={onRequestDialog}
+            />
+          ))}
+        </View>
       )}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  skeletonRow: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   skeletonCard: { gap: spacing.md },
 })

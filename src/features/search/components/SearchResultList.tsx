@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/components/Button'
 import { useScrollReset } from '@/components/useScrollReset'
@@ -82,14 +81,14 @@ export function SearchResultList({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={14}
+      windowSize={5}
       contentContainerStyle={{
         paddingHorizontal: spacing.md,
         paddingBottom: insets.bottom + spacing.xl,
