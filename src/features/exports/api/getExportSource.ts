@@ -27,7 +27,7 @@ export async function getExportSource(runtime: Runtime, noteId: number): Promise
     title: getNoteDisplayTitle(await getNote(runtime, noteId), t),
     recordings: await Promise.all(
       recordings.map(async (recording, index) => {
-        const name = t('exports.recordingName', { number: index + 1 })
+        const name = t('recording.list.name', { number: index + 1 })
         const status = await getTranscriptStatus(runtime, recording.id)
         return {
           ...recording,

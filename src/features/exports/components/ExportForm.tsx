@@ -8,8 +8,8 @@ import { NoticeBox } from '@/components/NoticeBox'
 import { ProgressBar } from '@/components/ProgressBar'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { SwitchRow } from '@/components/SwitchRow'
-import { StorageFullError } from '@/services/StorageFullError'
 import { useRuntime } from '@/runtime/useRuntime'
+import { StorageFullError } from '@/services/StorageFullError'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { radii, spacing } from '@/theme/tokens'
 import { exportAudio } from '../api/exportAudio'
@@ -104,6 +104,7 @@ export function ExportForm({ source, recording, onClose }: ExportFormProps): Rea
           label={t('exports.format')}
           options={FORMAT_NAMES.map((value) => ({ value, label: t(`exports.formats.${value}`) }))}
           value={formatName}
+          style={styles.formats}
           onValueChange={setFormatName}
         />
         {isProse && source.recordings.length > 1 && (
@@ -145,6 +146,7 @@ export function ExportForm({ source, recording, onClose }: ExportFormProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   form: { gap: spacing.sm },
+  formats: { flexWrap: 'wrap' },
   contentFrame: {
     flexGrow: 1,
     minHeight: 140,

@@ -1,12 +1,19 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ViewToken,
+} from '@shopify/flash-list'
 import { useCallback, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
+import { getPlayer } from '@/features/playback/stores/player'
+import { useRuntime } from '@/runtime/useRuntime'
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
 import { useAutoScroll } from '../hooks/useAutoScroll'
-import { useSegmentWindow, type WindowAnchor } from '../hooks/useSegmentWindow'
+import { useSegmentWindow } from '../hooks/useSegmentWindow'
 import type { WordTracker } from '../stores/createWordTracker'
 import type { TranscriptSegment } from '../types'
 import { SegmentRow, type WordPressHandler } from './SegmentRow'
@@ -14,6 +21,7 @@ import { TranscriptFallback } from './TranscriptFallback'
 
 /** Leaves the end of the previous segment visible above the anchor. */
 const INITIAL_SCROLL_PARAMS = { viewOffset: -96 }
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 }
 
 interface SegmentListProps {
   recordingId: number
@@ -26,14 +34,10 @@ interface SegmentListProps {
 export function SegmentList(props: SegmentListProps): ReactElement {
   const { t } = useTranslation()
   const { tracker } = props
-  const [anchor, setAnchor] = useState(() => ({
-    key: 0,
-    segmentIndex: tracker.store.getState().segmentIndex ?? 0,
-  }))
-  const moveAnchor = useCallback(
-    (segmentIndex: number) => setAnchor(({ key }) => ({ key: key + 1, segmentIndex })),
-    []
+  const [anchorSegmentIndex, setAnchorSegmentIndex] = useState(
+    () => tracker.store.getState().segmentIndex ?? 0
   )
+  const isPlaying = useStore(getPlayer(useRuntime()).store, (state) => state.isPlaying)
   const canFollow = useStore(
     tracker.store,
     (state) => !state.isFollowing && state.segmentIndex !== null
@@ -41,8 +45,13 @@ export function SegmentList(props: SegmentListProps): ReactElement {
 
   return (
     <View style={styles.container}>
-      <SegmentWindow key={anchor.key} {...props} anchor={anchor} onSegmentMissing={moveAnchor} />
-      {canFollow && (
+      <SegmentWindow
+        key={anchorSegmentIndex}
+        {...props}
+        anchorSegmentIndex={anchorSegmentIndex}
+        onSegmentMissing={setAnchorSegmentIndex}
+      />
+      {isPlaying && canFollow && (
         <Button
           icon="audio-lines"
           label={t('transcript.follow')}
@@ -55,7 +64,7 @@ export function SegmentList(props: SegmentListProps): ReactElement {
 }
 
 interface SegmentWindowProps extends SegmentListProps {
-  anchor: WindowAnchor
+  anchorSegmentIndex: number
   onSegmentMissing: (segmentIndex: number) => void
 }
 
@@ -67,12 +76,12 @@ function SegmentWindow({
   recordingId,
   language,
   tracker,
-  anchor,
+  anchorSegmentIndex,
   onWordPress,
   onSegmentMissing,
 }: SegmentWindowProps): ReactElement {
   const listRef = useRef<FlashListRef<TranscriptSegment>>(null)
-  const query = useSegmentWindow(recordingId, anchor)
+  const { segments, setVisibleRange, ...query } = useSegmentWindow(recordingId, anchorSegmentIndex)
   const autoScrollHandlers = useAutoScroll(listRef, tracker, onSegmentMissing)
   const renderSegment = useCallback<ListRenderItem<TranscriptSegment>>(
     ({ item }) => (
@@ -80,14 +89,21 @@ function SegmentWindow({
     ),
     [language, tracker, onWordPress]
   )
+  const handleViewableItemsChange = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TranscriptSegment>[] }) => {
+      const indexes = viewableItems.map(({ item }) => item.segmentIndex)
+      if (indexes.length > 0) setVisibleRange(Math.min(...indexes), Math.max(...indexes))
+    },
+    [setVisibleRange]
+  )
 
-  if (!query.data) return <TranscriptFallback query={query} />
-  const anchorIndex = query.data.findIndex((item) => item.segmentIndex === anchor.segmentIndex)
+  if (query.isPending || query.isError) return <TranscriptFallback query={query} />
+  const anchorIndex = segments.findIndex((item) => item.segmentIndex === anchorSegmentIndex)
   return (
     <FlashList
       ref={listRef}
       testID="transcript-list"
-      data={query.data}
+      data={segments}
       renderItem={renderSegment}
       keyExtractor={getSegmentKey}
       initialScrollIndex={anchorIndex > 0 ? anchorIndex : undefined}
@@ -95,10 +111,8 @@ function SegmentWindow({
       contentContainerStyle={styles.content}
       // The indicator would show the position in the window, not in the transcript.
       showsVerticalScrollIndicator={false}
-      onStartReachedThreshold={1}
-      onEndReachedThreshold={1}
-      onStartReached={() => void query.fetchPreviousPage()}
-      onEndReached={() => void query.fetchNextPage()}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChange}
       {...autoScrollHandlers}
     />
   )
@@ -106,7 +120,7 @@ function SegmentWindow({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingBottom: MIN_TOUCH_TARGET + 2 * spacing.md },
+  content: { paddingTop: spacing.xs, paddingBottom: MIN_TOUCH_TARGET + 2 * spacing.md },
   followButton: {
     position: 'absolute',
     bottom: spacing.md,

@@ -15,6 +15,8 @@ import { isRightToLeftLanguage, listVisibleWords } from '../utils/segmentText'
 /** Looser than body text, since each word is a target. */
 const LINE_HEIGHT = 26
 const TEXT_PADDING = (MIN_TOUCH_TARGET - LINE_HEIGHT) / 2
+/** Android ignores `writingDirection` and takes a paragraph's direction from its first letter. */
+const RIGHT_TO_LEFT_MARK = '\u200F'
 
 export type WordPressHandler = (segment: TranscriptSegment, word: TranscriptWord) => void
 
@@ -102,6 +104,7 @@ export const SegmentRow = memo(function SegmentRow({
           accessibilityLanguage={language}
           style={[styles.text, styles.line, isRightToLeft && styles.rightToLeftText]}
         >
+          {isRightToLeft && RIGHT_TO_LEFT_MARK}
           {visibleWords.map(({ word, separator }, index) => (
             // Index keys let a recycled row reuse its views.
             <Fragment key={index}>
@@ -132,11 +135,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   timestamp: {
     alignItems: 'center',
     minWidth: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.row,
   },
   line: { paddingVertical: TEXT_PADDING, lineHeight: LINE_HEIGHT },
-  text: { flex: 1, paddingHorizontal: spacing.xs },
+  text: { flex: 1, paddingHorizontal: spacing.sm },
   rightToLeftText: { textAlign: 'right', writingDirection: 'rtl' },
   currentWord: {
     borderRadius: spacing.xs,

@@ -93,6 +93,6 @@ export function TranscriptStatusMessage({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  banner: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
   actions: { maxWidth: '100%', gap: spacing.xs },
 })

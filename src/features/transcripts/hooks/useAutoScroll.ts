@@ -45,38 +45,53 @@ export function useAutoScroll(
 ): AutoScrollHandlers {
   const isLoadedRef = useRef(false)
   const wasVisibleRef = useRef(false)
+  const activeScrollCountRef = useRef(0)
 
   const revealSegment = useCallback(
-    (animated: boolean) => {
-      const { segmentIndex, isFollowing } = tracker.store.getState()
-      const list = listRef.current
-      if (!list || !isLoadedRef.current || !isFollowing || segmentIndex === null) return
-      const location = locateSegment(list, segmentIndex)
-      wasVisibleRef.current = location?.needsScroll === false
-      if (!location) onSegmentMissing(segmentIndex)
-      else if (location.needsScroll) {
-        void list.scrollToIndex({ index: location.index, viewPosition: VIEW_POSITION, animated })
+    async (animated: boolean) => {
+      // FlashList does not compensate for rows that are prepended during its scroll, hence a second pass.
+      for (const isFirstPass of [true, false]) {
+        const { segmentIndex, isFollowing } = tracker.store.getState()
+        const list = listRef.current
+        if (!list || !isLoadedRef.current || !isFollowing || segmentIndex === null) return
+        const location = locateSegment(list, segmentIndex)
+        if (!location) return onSegmentMissing(segmentIndex)
+        wasVisibleRef.current = location.isVisible
+        if (isFirstPass ? !location.needsScroll : location.isVisible) return
+        activeScrollCountRef.current++
+        await list.scrollToIndex({
+          index: location.index,
+          viewPosition: VIEW_POSITION,
+          animated: animated && isFirstPass,
+        })
+        if (--activeScrollCountRef.current > 0) return
       }
     },
     [listRef, tracker, onSegmentMissing]
   )
 
-  useEffect(
-    () =>
-      tracker.store.subscribe((state, previous) => {
-        if (state.segmentIndex !== previous.segmentIndex || !previous.isFollowing) {
-          revealSegment(true)
-        }
-      }),
-    [tracker, revealSegment]
-  )
+  useEffect(() => {
+    let frameId = 0
+    const unsubscribe = tracker.store.subscribe((state, previous) => {
+      if (state.segmentIndex === previous.segmentIndex && previous.isFollowing) return
+      wasVisibleRef.current = false
+      // Scrolling renders rows, which must not delay the highlight.
+      cancelAnimationFrame(frameId)
+      frameId = requestAnimationFrame(() => revealSegment(true))
+    })
+    return () => {
+      unsubscribe()
+      cancelAnimationFrame(frameId)
+    }
+  }, [tracker, revealSegment])
 
   return {
     onScroll() {
       const { segmentIndex, isFollowing } = tracker.store.getState()
       if (!listRef.current || !isFollowing || segmentIndex === null) return
       const isVisible = locateSegment(listRef.current, segmentIndex)?.isVisible ?? false
-      if (wasVisibleRef.current && !isVisible) tracker.setFollowing(false)
+      const isUserScroll = activeScrollCountRef.current === 0
+      if (isUserScroll && wasVisibleRef.current && !isVisible) tracker.setFollowing(false)
       wasVisibleRef.current = isVisible
     },
     onScrollBeginDrag: () => tracker.setFollowing(false),

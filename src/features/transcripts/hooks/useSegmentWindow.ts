@@ -1,47 +1,77 @@
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query'
+import { useQueries, type UseQueryResult } from '@tanstack/react-query'
+import { useCallback, useState } from 'react'
+import { shallow } from 'zustand/shallow'
 import { useRuntime } from '@/runtime/useRuntime'
 import { listSegments } from '../api/listSegments'
 import type { TranscriptSegment } from '../types'
 
-const PAGE_SEGMENT_COUNT = 20
-/** Several screens of one-line segments, and the most that a commit has to refetch. */
-const MAX_PAGE_COUNT = 6
-/** Fills the panel above the anchor. */
-const LEADING_SEGMENT_COUNT = 8
+const PAGE_SEGMENT_COUNT = 24
+const PREFETCH_SEGMENT_COUNT = 12
+/** Exceeds the prefetch distance, so that no page is prepended while the list takes its first position. */
+const INITIAL_SEGMENT_RADIUS = 20
 
-export interface WindowAnchor {
-  /** Distinguishes two windows that open at the same segment. */
-  key: number
-  segmentIndex: number
+interface LoadedSegments {
+  segments: TranscriptSegment[]
+  isPending: boolean
+  isError: boolean
+  refetch: () => void
 }
 
-function flattenPages({ pages }: InfiniteData<TranscriptSegment[]>): TranscriptSegment[] {
-  return pages.flat()
+interface SegmentWindow extends LoadedSegments {
+  setVisibleRange: (firstSegmentIndex: number, lastSegmentIndex: number) => void
 }
 
-/** Consecutive segments around `anchor`. The window slides as pages are fetched at either end. */
-export function useSegmentWindow(
-  recordingId: number,
-  anchor: WindowAnchor
-): UseInfiniteQueryResult<TranscriptSegment[]> {
+function getPageIndex(segmentIndex: number): number {
+  return Math.floor(Math.max(0, segmentIndex) / PAGE_SEGMENT_COUNT)
+}
+
+function combinePages(results: UseQueryResult<TranscriptSegment[]>[]): LoadedSegments {
+  const failedResults = results.filter((result) => result.isError)
+  return {
+    segments: results.flatMap((result) => result.data ?? []),
+    isPending: results.some((result) => result.isLoading),
+    isError: failedResults.length > 0,
+    refetch: () => failedResults.forEach((result) => result.refetch()),
+  }
+}
+
+/**
+ * Consecutive segments around `anchorSegmentIndex`, extended as the visible range moves. Loaded pages
+ * stay, so the scroll position holds, but a commit refetches only those near the visible range.
+ */
+export function useSegmentWindow(recordingId: number, anchorSegmentIndex: number): SegmentWindow {
   const runtime = useRuntime()
-  return useInfiniteQuery({
-    queryKey: ['transcripts', recordingId, 'segments', anchor],
-    queryFn: ({ pageParam }) => listSegments(runtime, recordingId, pageParam, PAGE_SEGMENT_COUNT),
-    initialPageParam: Math.max(0, anchor.segmentIndex - LEADING_SEGMENT_COUNT),
-    getPreviousPageParam: (_page, _pages, firstIndex) =>
-      firstIndex > 0 ? firstIndex - PAGE_SEGMENT_COUNT : null,
-    getNextPageParam(page, _pages, firstIndex) {
-      const nextIndex = firstIndex + PAGE_SEGMENT_COUNT
-      return page.at(-1)?.segmentIndex === nextIndex - 1 ? nextIndex : null
-    },
-    maxPages: MAX_PAGE_COUNT,
-    select: flattenPages,
-    // A window that has slid no longer contains its anchor, so it must not be reused.
-    gcTime: 0,
+  const [range, setRange] = useState(() => {
+    const first = getPageIndex(anchorSegmentIndex - INITIAL_SEGMENT_RADIUS)
+    const last = getPageIndex(anchorSegmentIndex + INITIAL_SEGMENT_RADIUS)
+    return { first, last, firstEnabled: first, lastEnabled: last, isInitial: true }
   })
+
+  const pageIndexes = Array.from(
+    { length: range.last - range.first + 1 },
+    (_, offset) => range.first + offset
+  )
+  const { segments, isPending, isError, refetch } = useQueries({
+    queries: pageIndexes.map((pageIndex) => ({
+      queryKey: ['transcripts', recordingId, 'segments', pageIndex],
+      queryFn: () =>
+        listSegments(runtime, recordingId, pageIndex * PAGE_SEGMENT_COUNT, PAGE_SEGMENT_COUNT),
+      enabled: pageIndex >= range.firstEnabled && pageIndex <= range.lastEnabled,
+      gcTime: 0,
+    })),
+    combine: combinePages,
+  })
+
+  const setVisibleRange = useCallback((firstSegmentIndex: number, lastSegmentIndex: number) => {
+    const firstEnabled = getPageIndex(firstSegmentIndex - PREFETCH_SEGMENT_COUNT)
+    const lastEnabled = getPageIndex(lastSegmentIndex + PREFETCH_SEGMENT_COUNT)
+    setRange((currentRange) => {
+      const first = Math.min(currentRange.first, firstEnabled)
+      const last = Math.max(currentRange.last, lastEnabled)
+      const nextRange = { first, last, firstEnabled, lastEnabled, isInitial: false }
+      return shallow(currentRange, nextRange) ? currentRange : nextRange
+    })
+  }, [])
+
+  return { segments, isError, refetch, isPending: range.isInitial && isPending, setVisibleRange }
 }

@@ -17,7 +17,10 @@ export function useWordTracker(recordingId: number): WordTracker {
     updatePosition()
     const subscriptions = [
       player.subscribeToPosition(updatePosition),
-      player.store.subscribe(updatePosition),
+      player.store.subscribe((state, previous) => {
+        updatePosition()
+        if (state.isPlaying && !previous.isPlaying) tracker.setFollowing(true)
+      }),
       runtime.database.subscribeToCommits((topics) => {
         if (topics.includes('transcripts')) tracker.invalidateWords()
       }),

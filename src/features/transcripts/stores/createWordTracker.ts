@@ -13,7 +13,7 @@ const MAX_PLAYBACK_STEP_MS = 3000
 export interface WordTrackerState {
   /** The word being spoken. Null during silence. */
   wordId: number | null
-  /** The segment at or before the position. Null without a position or words. */
+  /** The segment at or before the position. Null without a position or words, and while a seek loads. */
   segmentIndex: number | null
   /** Whether the list keeps `segmentIndex` in view. A seek turns it on. */
   isFollowing: boolean
@@ -84,7 +84,7 @@ export function createWordTracker(runtime: Runtime, recordingId: number): WordTr
     if (!isLoading && (isStale || positionMs < startMs || positionMs >= prefetchMs)) {
       void loadWindow(positionMs)
     }
-    if (positionMs < startMs || positionMs >= endMs) return
+    if (positionMs < startMs || positionMs >= endMs) return publishWord(null, null)
     const index = findLastIndexAtOrBefore(words, positionMs, (word) => word.startMs)
     if (index === -1) return publishWord(null, words.at(0)?.segmentIndex ?? null)
     const word = words[index]
