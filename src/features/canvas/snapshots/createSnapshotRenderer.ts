@@ -1,7 +1,7 @@
 import { ClipOp, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia'
 import { loadPdfRegionImage } from '@/features/documents/api/loadPdfRegionImage'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
-import { doBoundsIntersect, expandBounds, mergeBounds } from '@/ink/geometry/bounds'
+import { doBoundsIntersect, expandBounds } from '@/ink/geometry/bounds'
 import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import type { PageContent } from '@/ink/model/createPageContent'
 import { compareZOrder, type ImageItem } from '@/ink/model/pageItems'
