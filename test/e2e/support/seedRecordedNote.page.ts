@@ -60,6 +60,12 @@ export default async function seedRecordedNote(
   const ideaCount = Math.floor((durationSeconds * 1000) / ideaIntervalMs) - 1
   const offsetsMs = Array.from({ length: ideaCount }, (_, index) => (index + 1) * ideaIntervalMs)
   const [firstPage] = await listPages(runtime, noteId)
+  const lines = Array.from({ length: PAGE_IDEA_COUNT }, (_, index) =>
+    generateHandwriting(IDEA_TEXTS[index % IDEA_TEXTS.length], {
+      x: 60,
+      y: (index + 1.5) * LINE_HEIGHT,
+    })
+  )
 
   for (const [pageIndex, pageOffsetsMs] of splitIntoChunks(offsetsMs, PAGE_IDEA_COUNT).entries()) {
     const pageId = pageIndex === 0 ? firstPage.id : runtime.database.allocateId('pages')
@@ -71,11 +77,10 @@ export default async function seedRecordedNote(
     const audioOffsetMs = pageIndex === 0 ? 0 : pageOffsetsMs[0] - 500
     addPageChangeEvent(runtime, pageId, { recordingId, audioOffsetMs })
     const strokes = pageOffsetsMs.flatMap((startTimeMs, index) =>
-      generateHandwriting(IDEA_TEXTS[index % IDEA_TEXTS.length], {
-        x: 60,
-        y: (index + 1.5) * LINE_HEIGHT,
-        startTimeMs,
-      })
+      lines[index].map((stroke) => ({
+        ...stroke,
+        points: stroke.points.map((sample) => sample.with(3, sample[3] + startTimeMs)),
+      }))
     )
     await writeInkStrokes(runtime, { noteId, pageId, recordingId }, strokes)
   }

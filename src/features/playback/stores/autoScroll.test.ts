@@ -65,7 +65,7 @@ test('Stop leaves the page; playback and scrubbing turn pages as they turned', a
   expect(getPageNumber()).toBe(1)
 })
 
-test('the user can browse until the next page change', async () => {
+test('the user can browse during playback, and Play returns to the page being heard', async () => {
   const { player, showPage, getPageNumber, advanceTime } = await createRecordedSession()
   await player.playSelection()
   await advanceTime(1000)
@@ -74,6 +74,9 @@ test('the user can browse until the next page change', async () => {
   await player.pausePlayback()
   await advanceTime(0)
   expect(getPageNumber()).toBe(3)
+  await player.playSelection()
+  await advanceTime(100)
+  expect(getPageNumber()).toBe(1)
 })
 
 test('the page does not turn while the user writes', async () => {

@@ -18,7 +18,7 @@ export const getAutoScroll = memoizeByScope((session: NoteSession) => {
   const pageList = getPageList(session)
   /** Null while loading. */
   let events: readonly ScrollEvent[] | null = null
-  let lastLoadId = 0
+  let eventsKey = ''
   /** The latest position whose event was shown or deliberately skipped. */
   let handledPosition: AudioPosition | null = null
   let suspensionCount = 0
@@ -47,26 +47,26 @@ export const getAutoScroll = memoizeByScope((session: NoteSession) => {
     if (event && event !== handledEvent && !isSuspended) showEvent(event)
   }
 
-  async function loadEvents(): Promise<void> {
+  function refreshEvents(): void {
     const { noteId, recordingId, isReplayEnabled } = player.store.getState()
-    const loadId = ++lastLoadId
+    // A recording gains events only while its duration grows.
+    const key = [recordingId, isReplayEnabled, player.getDurationMs()].join()
+    if (key === eventsKey) return
+    eventsKey = key
     events = null
     if (noteId !== session.noteId || recordingId === null) return
-    const loadedEvents = await listScrollEvents(runtime, recordingId, isReplayEnabled)
-    if (loadId !== lastLoadId) return
-    events = loadedEvents
-    followPosition(player.getPositionMs())
-  }
-
-  function reloadEvents(): void {
-    loadEvents().catch(runtime.notices.reportError)
+    listScrollEvents(runtime, recordingId, isReplayEnabled).then((loadedEvents) => {
+      if (key !== eventsKey) return
+      events = loadedEvents
+      followPosition(player.getPositionMs())
+    }, runtime.notices.reportError)
   }
 
   session.onClose(player.subscribeToPosition(followPosition))
   session.onClose(
     player.store.subscribe(({ isPlaying }, previous) => {
       if (isPlaying && !previous.isPlaying) handledPosition = null
-      reloadEvents()
+      refreshEvents()
     })
   )
   session.onClose(
@@ -82,8 +82,6 @@ export const getAutoScroll = memoizeByScope((session: NoteSession) => {
       await runSeek()
       followPosition(player.getPositionMs())
       suspensionCount--
-      // The recording may have gained events since it was selected.
-      reloadEvents()
     },
   }
 })

@@ -1,17 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { Typography } from '@/components/Typography'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { useRecordings } from '@/features/recordings/api/listRecordings'
 import { RecordButton } from '@/features/recordings/components/RecordButton'
 import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
-import { MIN_TOUCH_TARGET } from '@/theme/tokens'
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
 import { getBarVisibility } from './barVisibility'
 import { CaptureControls } from './CaptureControls'
 import { PlaybackControls } from './PlaybackControls'
 
+const MIN_HINT_WIDTH = 320
+
 /** The recording controls, in one row of `width` points. The scrubber is `RecordingBarFooter`. */
 export function RecordingBar({ width }: { width: number }): ReactElement {
+  const { t } = useTranslation()
   const { runtime, noteId } = useNoteSession()
   const isRecordingHere = useRecorderState(({ openRecording }) => openRecording?.noteId === noteId)
   const isStarting = useRecorderState(({ status }) => status === 'starting')
@@ -38,6 +43,16 @@ export function RecordingBar({ width }: { width: number }): ReactElement {
         <>
           <RecordButton hasLabel={!hasAudio} />
           {hasAudio && <PlaybackControls width={width} />}
+          {hasAudio === false && width >= MIN_HINT_WIDTH && (
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.hint}
+            >
+              {t('recording.hint')}
+            </Typography>
+          )}
         </>
       )}
     </View>
@@ -46,4 +61,5 @@ export function RecordingBar({ width }: { width: number }): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
+  hint: { flex: 1, paddingHorizontal: spacing.md },
 })
