@@ -7,7 +7,7 @@ const REQUIREMENTS: [path: string, description: string, pattern: RegExp][] = [
   [
     'android/gradle.properties',
     'the sqlite_dbpage flag',
-    /^nitroSqliteFlags=.*-DSQLITE_ENABLE_DBPAGE_VTAB=1/m,
+    /^nitroSqliteFlags=.*;-DSQLITE_ENABLE_DBPAGE_VTAB=1/m,
   ],
   ['ios/Podfile', 'the sqlite_dbpage flag', /^[^#\n]*'SQLITE_ENABLE_DBPAGE_VTAB=1'/m],
   [
