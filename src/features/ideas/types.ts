@@ -12,8 +12,6 @@ export interface LabelTarget extends AudioPosition {
 /** A group of strokes, a typed label, or both. */
 export interface Idea extends LabelTarget {
   key: string
-  /** The offset of the recording's next handwritten idea, if any. */
-  endMs: number | null
   /** The centre of the first stroke, in page coordinates. 0 without handwriting. */
   x: number
   y: number

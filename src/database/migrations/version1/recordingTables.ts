@@ -27,6 +27,7 @@ export const recordingTables: readonly string[] = [
     text TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX idea_labels_by_recording ON idea_labels (recording_id, audio_offset_ms)',
+  'CREATE INDEX idea_labels_by_idea ON idea_labels (recording_id, idea_index)',
   'CREATE INDEX idea_labels_by_page ON idea_labels (page_id)',
   `CREATE TABLE page_change_events (
     id INTEGER PRIMARY KEY AUTOINCREMENT,

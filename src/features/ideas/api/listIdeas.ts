@@ -11,29 +11,23 @@ import type { Idea } from '../types'
 export async function listIdeas({ database }: Runtime, noteId: number): Promise<Idea[]> {
   const { rows } = await sql<{ ideas: string }>`
     WITH note_recordings AS (SELECT id FROM recordings WHERE note_id = ${noteId}),
-    starts AS MATERIALIZED (
-      SELECT id, recording_id, idea_index, page_id, audio_offset_ms,
-        (min_x + max_x) / 2 AS x, (min_y + max_y) / 2 AS y,
-        -- Ideas written during one pause share an offset, hence GROUPS.
-        first_value(audio_offset_ms) OVER (
-          PARTITION BY recording_id ORDER BY audio_offset_ms GROUPS BETWEEN 1 FOLLOWING AND 1 FOLLOWING
-        ) AS end_ms
-      FROM strokes WHERE is_idea_start = 1 AND recording_id IN note_recordings
+    written_ideas AS MATERIALIZED (
+      SELECT 'stroke-' || strokes.id AS key, recording_id, strokes.audio_offset_ms, strokes.page_id,
+        idea_index, idea_labels.id AS label_id, text, (min_x + max_x) / 2 AS x, (min_y + max_y) / 2 AS y
+      FROM strokes LEFT JOIN idea_labels USING (recording_id, idea_index)
+      WHERE is_idea_start = 1 AND recording_id IN note_recordings
     ),
-    labels AS MATERIALIZED (SELECT * FROM idea_labels WHERE recording_id IN note_recordings)
+    typed_ideas AS (
+      SELECT 'label-' || id, recording_id, audio_offset_ms, page_id, NULL, id, text, 0, 0
+      FROM idea_labels
+      WHERE recording_id IN note_recordings
+        AND id NOT IN (SELECT label_id FROM written_ideas WHERE label_id IS NOT NULL)
+    )
     SELECT json_group_array(json_object(
-      'key', concat(starts.id, ':', iif(starts.id IS NULL, labels.id, NULL)),
-      'recordingId', recording_id,
-      'audioOffsetMs', ifnull(starts.audio_offset_ms, labels.audio_offset_ms),
-      'endMs', end_ms,
-      'pageId', ifnull(starts.page_id, labels.page_id),
-      'ideaIndex', starts.idea_index,
-      'labelId', labels.id,
-      'label', labels.text,
-      'x', ifnull(x, 0),
-      'y', ifnull(y, 0)
-    ) ORDER BY recording_id, ifnull(starts.audio_offset_ms, labels.audio_offset_ms), starts.id) AS ideas
-    FROM starts FULL JOIN labels USING (recording_id, idea_index)`.execute(database.query)
+      'key', key, 'recordingId', recording_id, 'audioOffsetMs', audio_offset_ms, 'pageId', page_id,
+      'ideaIndex', idea_index, 'labelId', label_id, 'label', text, 'x', x, 'y', y
+    ) ORDER BY recording_id, audio_offset_ms, idea_index) AS ideas
+    FROM (SELECT * FROM written_ideas UNION ALL SELECT * FROM typed_ideas)`.execute(database.query)
   return JSON.parse(rows[0].ideas) as Idea[]
 }
 

@@ -10,7 +10,6 @@ const INK_HEIGHT = 32
 /** On white in both colour schemes, as on the page. */
 export function IdeaHandwriting({ idea }: { idea: Idea }): ReactElement {
   const styles = useStyles()
-  const { key, ...ink } = idea
   const [width, setWidth] = useState(0)
   return (
     <View style={styles.paper}>
@@ -18,8 +17,10 @@ export function IdeaHandwriting({ idea }: { idea: Idea }): ReactElement {
         {width > 0 && (
           <InkExcerpt
             // A recycled row must not show its previous idea while this one loads.
-            key={key}
-            {...ink}
+            key={idea.key}
+            pageId={idea.pageId}
+            recordingId={idea.recordingId}
+            ideaIndex={idea.ideaIndex}
             width={width}
             height={INK_HEIGHT}
           />
