@@ -1,6 +1,11 @@
 import { availableParallelism } from 'node:os'
 import { relative } from 'node:path'
-import { LEAST_UPPER_BOUND, originalPositionFor, TraceMap } from '@jridgewell/trace-mapping'
+import {
+  GREATEST_LOWER_BOUND,
+  LEAST_UPPER_BOUND,
+  originalPositionFor,
+  TraceMap,
+} from '@jridgewell/trace-mapping'
 import { OUTPUT_DIRECTORY, readText, runCommand } from './project'
 import {
   isReviewed,
@@ -71,18 +76,18 @@ export function findBundleProblems(bundle: Bundle): string[] {
 
 function readBundle(bundlePath: string): Bundle {
   const sourceMap = new TraceMap(readText(`${bundlePath}.map`))
-  return {
-    code: readText(bundlePath),
-    sourcePaths: sourceMap.sources.map((source) => relative('.', source)),
-    findOrigin(line, column) {
-      const previous = originalPositionFor(sourceMap, { line, column })
-      // Code that Babel generates can precede the first mapping of its line.
-      const origin = previous.source
-        ? previous
-        : originalPositionFor(sourceMap, { line, column, bias: LEAST_UPPER_BOUND })
-      return { path: relative('.', origin.source ?? bundlePath), line: origin.line ?? line }
-    },
+
+  function findOrigin(line: number, column: number): { path: string; line: number } {
+    for (const bias of [GREATEST_LOWER_BOUND, LEAST_UPPER_BOUND] as const) {
+      const origin = originalPositionFor(sourceMap, { line, column, bias })
+      if (origin.source) return { path: relative('.', origin.source), line: origin.line }
+    }
+    // The lines that Babel generates at the start of a module have no mappings.
+    return findOrigin(line + 1, 0)
   }
+
+  const sourcePaths = sourceMap.sources.map((source) => relative('.', source))
+  return { code: readText(bundlePath), sourcePaths, findOrigin }
 }
 
 /** Bundles as Gradle and Xcode do for a release, compiles the result and inspects it. */

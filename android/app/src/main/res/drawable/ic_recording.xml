@@ -3,16 +3,14 @@
     android:height="24dp"
     android:viewportWidth="24"
     android:viewportHeight="24">
-    <group android:scaleX="0.5" android:scaleY="0.5" android:translateX="-4" android:translateY="-4">
-        <path
-            android:pathData="M11 43C16 42 20 36 22 29C20.5 37 19.5 47 25 47C31.5 47 31 27 37 27C42.5 27 39.5 45 45 45C49 45 49 38 53 38"
-            android:strokeColor="#FFFFFF"
-            android:strokeLineCap="round"
-            android:strokeLineJoin="round"
-            android:strokeWidth="4.5" />
+    <group android:scaleX="0.4375" android:scaleY="0.4375" android:translateX="-2" android:translateY="-2">
+        <!-- The system uses only the alpha channel, so the slit is a hole. -->
         <path
             android:fillColor="#FFFFFF"
-            android:pathData="M24 13.5L28 17.5L24 21.5L20 17.5Z"
+            android:fillType="evenOdd"
+            android:pathData="M24 11H40V13H24ZM24 19H40C40.5 25 43 30 47 33.5L32 54L17 33.5C21 30 23.5 25 24 19ZM27.5 25.8L38.9 32.5L33 36V52.6H31V37.2L27.5 39.2Z" />
+        <path
+            android:pathData="M24 11H40V13H24ZM24 19H40C40.5 25 43 30 47 33.5L32 54L17 33.5C21 30 23.5 25 24 19Z"
             android:strokeColor="#FFFFFF"
             android:strokeLineJoin="round"
             android:strokeWidth="2" />
