@@ -14,6 +14,9 @@ const ESCAPED_RESIDUAL_BIT_COUNT = 14
 export const MAX_CODE_BIT_COUNT = ESCAPE_QUOTIENT + ESCAPED_RESIDUAL_BIT_COUNT
 
 const LOOKUP_BIT_COUNT = 10
+const PEEK_BIT_COUNT = 25
+/** Its bit count exceeds `PEEK_BIT_COUNT`, so it always takes the decoder's slow path. */
+const LONG_CODE = 31
 /** The header is chosen from about this many deltas of a long channel. */
 const MAX_SAMPLED_DELTA_COUNT = 128
 
@@ -34,20 +37,20 @@ function parseCode(bits: number, riceParameter: number): number {
   return (((zigzag >> 1) ^ -(zigzag & 1)) << 5) | bitCount
 }
 
-/** `parseCode` for each Rice parameter and short code, or 0 for the prefix of a longer code. */
+/** `parseCode` for each Rice parameter and short code, or `LONG_CODE` for a longer one. */
 const CODE_TABLES = Array.from({ length: MAX_RICE_PARAMETER + 1 }, (_, riceParameter) =>
   new Int16Array(1 << LOOKUP_BIT_COUNT).map((_entry, bits) => {
     const code = parseCode(bits, riceParameter)
-    return (code & 31) <= LOOKUP_BIT_COUNT ? code : 0
+    return (code & 31) <= LOOKUP_BIT_COUNT ? code : LONG_CODE
   })
 )
 
-/** Returns at least 25 bits. Bytes past the end read as zero. */
+/** Returns `PEEK_BIT_COUNT` bits. Bytes past the end read as zero. */
 function peekBits(bytes: Uint8Array, bitOffset: number): number {
   const index = bitOffset >> 3
   const word =
     bytes[index] | (bytes[index + 1] << 8) | (bytes[index + 2] << 16) | (bytes[index + 3] << 24)
-  return word >> (bitOffset & 7)
+  return (word >> (bitOffset & 7)) & ((1 << PEEK_BIT_COUNT) - 1)
 }
 
 function chooseHeader(values: readonly number[], stepCount: number): number {
@@ -57,14 +60,15 @@ function chooseHeader(values: readonly number[], stepCount: number): number {
   let secondOrderSum = 0
   let sampleCount = 0
   for (let index = 1; index < values.length; index += stride) {
-    const delta = values[index] - values[index - 1]
-    const residual = index > 1 ? delta - values[index - 1] + values[index - 2] : delta
-    firstOrderSum += delta < 0 ? -delta : delta
-    secondOrderSum += residual < 0 ? -residual : residual
+    const delta = (values[index] - values[index - 1]) * stepCount
+    const residual = index > 1 ? delta - (values[index - 1] - values[index - 2]) * stepCount : delta
+    firstOrderSum += (delta << 1) ^ (delta >> 31)
+    secondOrderSum += (residual << 1) ^ (residual >> 31)
     sampleCount++
   }
-  const meanResidual = (Math.min(firstOrderSum, secondOrderSum) * stepCount) / sampleCount
-  const riceParameter = Math.min(MAX_RICE_PARAMETER, 32 - Math.clz32(meanResidual * 0.85))
+  const meanZigzag = Math.min(firstOrderSum, secondOrderSum) / sampleCount
+  // The floor of the mean's base-2 logarithm.
+  const riceParameter = Math.min(MAX_RICE_PARAMETER, 31 - Math.clz32(meanZigzag | 1))
   return riceParameter | (secondOrderSum < firstOrderSum ? SECOND_ORDER_FLAG : 0)
 }
 
@@ -146,15 +150,18 @@ export function readChannel(
 
   for (let index = 1; index < valueCount; index++) {
     let code = codeTable[bits & lookupMask]
-    if (code === 0 || (code & 31) > bitCount) {
+    let codeBitCount = code & 31
+    if (codeBitCount > bitCount) {
       endBitOffset -= bitCount
-      bits = peekBits(bytes, endBitOffset) & 0x1ffffff
-      bitCount = 25
-      endBitOffset += 25
-      code = codeTable[bits & lookupMask] || parseCode(bits, riceParameter)
+      bits = peekBits(bytes, endBitOffset)
+      bitCount = PEEK_BIT_COUNT
+      endBitOffset += bitCount
+      code = codeTable[bits & lookupMask]
+      if (code === LONG_CODE) code = parseCode(bits, riceParameter)
+      codeBitCount = code & 31
     }
-    bits >>= code & 31
-    bitCount -= code & 31
+    bits >>= codeBitCount
+    bitCount -= codeBitCount
     delta = (delta & predictionMask) + (code >> 5)
     if (delta > maxDelta || delta < minDelta) return null
     steps += delta

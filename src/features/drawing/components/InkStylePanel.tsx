@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
+import { CloseMenuContext } from '@/components/PopoverMenu'
 import { useSetting } from '@/features/settings/hooks/useSetting'
 import { getSettings } from '@/features/settings/stores/settings'
 import { useRuntime } from '@/runtime/useRuntime'
@@ -20,6 +21,7 @@ const SAMPLE_PATHS: Record<InkTool, string> = {
 export function InkStylePanel({ tool }: { tool: InkTool }): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
+  const closeMenu = use(CloseMenuContext)
   const { updateSettings } = getSettings(useRuntime())
   const settingKey = `${tool}Style` as const
   const style = useSetting((settings) => settings[settingKey])
@@ -48,7 +50,11 @@ export function InkStylePanel({ tool }: { tool: InkTool }): ReactElement {
         tool={tool}
         label={t('drawing.color')}
         value={style.color}
-        onValueChange={(color) => updateSettings({ [settingKey]: { ...style, color } })}
+        onValueChange={(color) => {
+          updateSettings({ [settingKey]: { ...style, color } })
+          // An open menu would consume the next stroke as its dismissal.
+          closeMenu?.()
+        }}
       />
     </>
   )

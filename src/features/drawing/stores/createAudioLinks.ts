@@ -5,7 +5,6 @@ const NO_AUDIO = { recordingId: null, audioOffsetMs: null }
 const NO_IDEA = { ideaIndex: null, isIdeaStart: false }
 
 export interface AudioLinks {
-  detachRecording: (recordingId: number) => void
   hasDeletedRecording: (item: PageItem) => boolean
   /** Returns `items` without their links to deleted recordings, and watches the other recordings. */
   resolveLinks: (items: PageItems) => PageItems
@@ -17,12 +16,6 @@ export function createAudioLinks(runtime: Runtime, onRecordingDeleted: () => voi
   const watchedIds = new Set<number>()
   const deletedIds = new Set<number | null>()
 
-  function detachRecording(recordingId: number): void {
-    watchedIds.delete(recordingId)
-    deletedIds.add(recordingId)
-    onRecordingDeleted()
-  }
-
   async function detectDeletions(): Promise<void> {
     const missingIds = new Set(watchedIds)
     const rows = await database.query
@@ -31,7 +24,11 @@ export function createAudioLinks(runtime: Runtime, onRecordingDeleted: () => voi
       .where('id', 'in', [...missingIds])
       .execute()
     for (const { id } of rows) missingIds.delete(id)
-    missingIds.forEach(detachRecording)
+    for (const id of missingIds) {
+      watchedIds.delete(id)
+      deletedIds.add(id)
+    }
+    if (missingIds.size > 0) onRecordingDeleted()
   }
 
   function resolveLink<Item extends PageItem>(item: Item, unlinkedFields?: Partial<Item>): Item {
@@ -47,7 +44,6 @@ export function createAudioLinks(runtime: Runtime, onRecordingDeleted: () => voi
   })
 
   return {
-    detachRecording,
     hasDeletedRecording: (item) => deletedIds.has(item.recordingId),
     resolveLinks: ({ strokes, images }) => ({
       strokes: strokes.map((stroke) => resolveLink(stroke, NO_IDEA)),

@@ -52,7 +52,15 @@ export const getPageContents = memoizeByScope((runtime: Runtime) => {
     const readRemainingItems = createPageReader(services.sqlDatabase, pageId, (items) =>
       content.addLoadedItems(audioLinks.resolveLinks(items))
     )
-    return { content, readRemainingItems, loading: null, retainCount: 0, unsavedEditCount: 0 }
+    const entry = {
+      content,
+      readRemainingItems,
+      loading: null,
+      retainCount: 0,
+      unsavedEditCount: 0,
+    }
+    void startLoading(entry)
+    return entry
   }
 
   function startLoading(entry: CacheEntry): Promise<PageContent> {
@@ -73,7 +81,6 @@ export const getPageContents = memoizeByScope((runtime: Runtime) => {
     const entry = entries.get(pageId) ?? createEntry(pageId)
     entries.delete(pageId)
     entries.set(pageId, entry)
-    void startLoading(entry)
     return entry
   }
 
@@ -103,10 +110,9 @@ export const getPageContents = memoizeByScope((runtime: Runtime) => {
   return {
     applyEdit,
     listCachedPages,
-    detachRecording: audioLinks.detachRecording,
     /** Reports the edits of every page. */
     subscribeToChanges: changes.addListener,
-    /** Returns at once, and starts loading if needed. The page can be edited while it loads. */
+    /** Returns at once, and starts loading a page that is not in memory. The page can be edited while it loads. */
     getPage: (pageId: number): PageContent => getEntry(pageId).content,
     /** A failure is shown to the user and rejects; the next call resumes. */
     loadPage: (pageId: number): Promise<PageContent> => startLoading(getEntry(pageId)),
