@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 import {
   createDeviceRecognizer,
   createUtterance,
@@ -51,6 +51,59 @@ describe('createSpeechRecognizer', () => {
     transcriber.installedLanguages = ['cmn-Hant-TW', 'fr-FR', systemTag]
     await recognizer.recognizeRange({ ...REQUEST, language })
     expect(transcriber.requests).toEqual([{ filePath: FILE_PATH, language: systemTag }])
+  })
+
+  it('recognizes the rest of a range after a silence ended the session', async () => {
+    const { transcriber, recognizer } = createDeviceRecognizer('ios')
+    const error = { domain: 'kAFAssistantErrorDomain', code: 1110 }
+    transcriber.recognizeRange = vi
+      .fn()
+      .mockResolvedValueOnce({
+        utterances: [createUtterance('alpha')],
+        decodedStartMs: 0,
+        writtenMs: 12_500,
+        fileDurationMs: 60_000,
+        error,
+      })
+      .mockResolvedValueOnce({
+        utterances: [[{ text: 'beta', startMs: 400, endMs: 900 }]],
+        decodedStartMs: 9_990,
+        writtenMs: 35_010,
+        fileDurationMs: 60_000,
+      })
+    expect(await recognizer.recognizeRange(REQUEST)).toEqual({
+      status: 'recognized',
+      utterances: [
+        [{ text: 'alpha', startMs: 400 }],
+        [{ text: 'beta', startMs: 10_390, endMs: 10_890 }],
+      ],
+      decodedStartMs: 0,
+      writtenMs: 45_000,
+      fileDurationMs: 60_000,
+    })
+    expect(transcriber.recognizeRange).toHaveBeenLastCalledWith(
+      'request',
+      FILE_PATH,
+      'en_US',
+      10_000,
+      35_000
+    )
+  })
+
+  it('does not continue a session that ended before it read any audio', async () => {
+    const { transcriber, recognizer } = createDeviceRecognizer('ios')
+    const error = { domain: 'kAFAssistantErrorDomain', code: 1110 }
+    transcriber.recognizeRange = vi
+      .fn()
+      .mockResolvedValue({
+        utterances: [],
+        decodedStartMs: 0,
+        writtenMs: 2048,
+        fileDurationMs: 60_000,
+        error,
+      })
+    expect(await recognizer.recognizeRange(REQUEST)).toMatchObject({ writtenMs: 2048 })
+    expect(transcriber.recognizeRange).toHaveBeenCalledOnce()
   })
 
   it('checks the model before each request, and refuses a substituted locale', async () => {

@@ -9,6 +9,7 @@ import type { NativeRecognitionResult, Spec as Transcriber } from '../specs/Nati
 import type { Sandbox } from '../storage/createSandbox'
 import { classifyRecognitionError } from './classifyRecognitionError'
 import { findInstalledLanguage } from './findInstalledLanguage'
+import { recognizeAcrossSilence } from './recognizeAcrossSilence'
 import { isSelfTestPassed, selectSelfTestLanguage, SELF_TEST_DURATION_MS } from './selfTest'
 
 const SELF_TEST_FAILURE: RecognitionResult = {
@@ -88,11 +89,22 @@ export function createSpeechRecognizer(
       if (failure) return failure
       isFileInputVerified = true
     }
-    throwIfAborted(signal)
     const filePath = sandbox.getAbsolutePath(request.filePath)
-    return convertResult(
-      await transcriber.recognizeRange(requestId, filePath, language, startMs, durationMs)
+    const result = await recognizeAcrossSilence(
+      startMs,
+      durationMs,
+      (partStartMs, partDurationMs) => {
+        throwIfAborted(signal)
+        return transcriber.recognizeRange(
+          requestId,
+          filePath,
+          language,
+          partStartMs,
+          partDurationMs
+        )
+      }
     )
+    return convertResult(result)
   }
 
   return {

@@ -1,0 +1,44 @@
+import type { NativeRecognitionResult, NativeRecognizedWord } from '../specs/NativeTranscriber'
+import { classifyRecognitionError } from './classifyRecognitionError'
+
+/** Written audio that can still be in the pipe when a session ends. */
+const UNREAD_DURATION_MS = 2500
+const MIN_PART_DURATION_MS = 500
+
+function shiftWord(
+  { text, startMs, endMs }: NativeRecognizedWord,
+  offsetMs: number
+): NativeRecognizedWord {
+  return {
+    text,
+    startMs: startMs + offsetMs,
+    endMs: endMs === undefined ? undefined : endMs + offsetMs,
+  }
+}
+
+/** A recognizer can end its session at a long silence. This gives the rest of the range to a new session. */
+export async function recognizeAcrossSilence(
+  startMs: number,
+  durationMs: number,
+  recognizePart: (startMs: number, durationMs: number) => Promise<NativeRecognitionResult>
+): Promise<NativeRecognitionResult> {
+  const first = await recognizePart(startMs, durationMs)
+  if (!first.error || classifyRecognitionError(first.error) !== 'noSpeech') return first
+
+  const endMs = Math.min(startMs + durationMs, first.fileDurationMs)
+  const writtenEndMs = first.decodedStartMs + first.writtenMs
+  const resumeMs = writtenEndMs - UNREAD_DURATION_MS
+  if (Math.min(endMs - writtenEndMs, resumeMs - startMs) < MIN_PART_DURATION_MS) return first
+
+  const rest = await recognizeAcrossSilence(resumeMs, endMs - resumeMs, recognizePart)
+  const offsetMs = rest.decodedStartMs - first.decodedStartMs
+  const laterUtterances = rest.utterances.map((words) =>
+    words.map((word) => shiftWord(word, offsetMs))
+  )
+  return {
+    ...rest,
+    utterances: [...first.utterances, ...laterUtterances],
+    decodedStartMs: first.decodedStartMs,
+    writtenMs: offsetMs + rest.writtenMs,
+  }
+}
