@@ -16,10 +16,10 @@ const CONTINUATION = '[\\p{M}\\u1160-\\u11FF\\uFF9E\\uFF9F\\u00AD\\u200C-\\u200F
 /** Symbols that tell `C++` from `C#` and `5%` from `5€`, and emoji. */
 const SYMBOLS = '\\p{Sc}\\p{Sm}\\p{So}#%&@'
 
-/** U+02B9 to U+02BC are letters that are typed as apostrophes. */
+/** U+02B9 to U+02BC, U+2044 and U+2212 separate tokens, as the `'`, `/` and `-` that people type for them do. */
 const TOKEN = new RegExp(
   `(?:(?![${UNSPACED_SCRIPTS}\\u02B9-\\u02BC])[\\p{L}\\p{N}]${CONTINUATION}*)+` +
-    `|(?![\\u02B9-\\u02BC\\u2212])[\\p{L}\\p{N}${SYMBOLS}＃％＆＠]${CONTINUATION}*`,
+    `|(?![\\u02B9-\\u02BC\\u2044\\u2212])[\\p{L}\\p{N}${SYMBOLS}＃％＆＠]${CONTINUATION}*`,
   'gu'
 )
 const ASCII_TOKEN = /[A-Za-z0-9]+|[#$%&+<=>@|~]/g
@@ -28,7 +28,7 @@ const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/
 /** Accents, Hebrew and Arabic vowel points, the tatweel and variation selectors. Other marks spell the word. */
 const OPTIONAL_MARKS =
   /[\u0300-\u036F]|[\u0591-\u05C7]|\u0640|[\u064B-\u065F]|\u0670|\u20E3|[\uFE00-\uFE0F]/g
-const NON_TOKEN_CHARACTERS = new RegExp(`[^\\p{L}\\p{N}\\p{M}${SYMBOLS}]`, 'gu')
+const FORMAT_CHARACTERS = /[\u00AD\u200C-\u200F\u2060\uFEFF]/g
 
 /** Letters that Unicode does not decompose, as they are typed on a keyboard that lacks them. */
 const LETTER_FOLDS: Record<string, string> = {
@@ -46,15 +46,17 @@ const LETTER_FOLDS: Record<string, string> = {
 }
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g')
 
-function normalizeToken(text: string): string {
-  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase()
-  return text
+/** One compatibility character can stand for several tokens, as `℃` and `½` do. */
+function normalizeToken(text: string): string[] {
+  if (!NON_ASCII_CHARACTER.test(text)) return [text.toLowerCase()]
+  const normalizedText = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
-    .replace(NON_TOKEN_CHARACTERS, '')
+    .replace(FORMAT_CHARACTERS, '')
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter])
     .normalize('NFC')
+  return normalizedText.match(TOKEN) ?? []
 }
 
 /**
@@ -65,8 +67,10 @@ export function tokenizeText(text: string): Token[] {
   const pattern = NON_ASCII_CHARACTER.test(text) ? TOKEN : ASCII_TOKEN
   const tokens: Token[] = []
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    const value = normalizeToken(match[0])
-    if (value !== '') tokens.push({ value, start: match.index, end: pattern.lastIndex })
+    const end = pattern.lastIndex
+    for (const value of normalizeToken(match[0])) tokens.push({ value, start: match.index, end })
+    // normalizeToken can use the same pattern.
+    pattern.lastIndex = end
   }
   return tokens
 }

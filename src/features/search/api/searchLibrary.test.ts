@@ -149,6 +149,8 @@ test.each([
   ['istanbul', 'İSTANBUL', '[İSTANBUL]'],
   ['οδοσ', 'ΟΔΌΣ', '[ΟΔΌΣ]'],
   ['final', 'the ﬁ\u00ADnal', 'the [ﬁ\u00ADnal]'],
+  ['37°C', 'at 37℃', 'at [37℃]'],
+  ['1/2', 'add ½ cup', 'add [½] cup'],
   ['Ｑ３', 'in q3', 'in [q3]'],
   ['كتب', 'كَتَبَ', '[كَتَبَ]'],
   ['कल', 'काल', null],
