@@ -38,16 +38,17 @@ export function findFramesInRange(layout: PageLayout, { minY, maxY }: Bounds): P
 /**
  * Returns the frame at the middle of the content area. Near either end of the document the
  * reference line moves toward that end, so that a short first or last page can become current.
+ * Returns null if the whole document is in view.
  */
 export function findCurrentFrame(
   layout: PageLayout,
   { translateY, zoom }: ViewportTransform,
   contentArea: Bounds
-): PageFrame {
+): PageFrame | null {
   const top = (contentArea.minY - translateY) / zoom
   const height = (contentArea.maxY - contentArea.minY) / zoom
   const scrollRange = layout.height - height
-  if (scrollRange <= 0) return layout.frames[0]
+  if (scrollRange <= 0) return null
   const rampLength = Math.min(height, scrollRange) / 2
   const fraction =
     (clampNumber(top / rampLength, 0, 1) +

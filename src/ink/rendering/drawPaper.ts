@@ -35,7 +35,9 @@ export function drawPaper(canvas: SkCanvas, page: Page, scale: number): void {
     paint.setColor(Skia.Color(lightPalette.border))
     if (page.background === 'grid') {
       paint.setAlphaf(clampNumber(scale / FULL_OPACITY_SCALE, MIN_LINE_OPACITY, 1))
-      canvas.drawPoints(PointMode.Lines, listGridLineEndpoints(bounds), paint)
+      const endpoints = listGridLineEndpoints(bounds)
+      // The native binding throws for an empty list.
+      if (endpoints.length > 0) canvas.drawPoints(PointMode.Lines, endpoints, paint)
     } else if (page.marginWidth > 0) {
       const x = page.width + 1 / scale
       canvas.drawLine(x, 0, x, page.height, paint)

@@ -37,6 +37,8 @@ const MAX_ITEMIZED_STROKE_COUNT = 64
 export interface InkTile extends Tile {
   /** Each layer blends with the page in its own way. A layer without strokes has no image. */
   readonly images: Partial<Record<InkTool, SkImage>>
+  /** Contains every pixel of a layer that has been painted. Blending the others would waste GPU time. */
+  readonly paintedBounds: Partial<Record<InkTool, Bounds>>
   invalidateBounds(bounds: Bounds): void
   addStroke(stroke: Stroke): void
   /** Does one short step of the pending work. Returns true when it has replaced `images`. */
@@ -49,6 +51,7 @@ export function createInkTile({ bounds, scale }: TileCell, source: InkSource): I
   const padding = ANTI_ALIASING_PIXELS / scale
   const paddedBounds = expandBounds(bounds, padding)
   const images: InkTile['images'] = {}
+  const paintedBounds: InkTile['paintedBounds'] = {}
   const surfaces = new Map<InkTool, SkSurface>()
   let imageByteCount = 0
   let isReady = false
@@ -99,7 +102,7 @@ export function createInkTile({ bounds, scale }: TileCell, source: InkSource): I
     dirtyBounds = null
     appendedStrokes = []
 
-    const changedLayers: InkTool[] = []
+    const changedLayers = new Map<InkTool, Bounds>()
     for (const tool of INK_LAYERS) {
       const layerStrokes = strokes.filter((stroke) => stroke.tool === tool)
       const needsClear = clip && images[tool]
@@ -110,9 +113,10 @@ export function createInkTile({ bounds, scale }: TileCell, source: InkSource): I
       if (needsClear) canvas.clear(Skia.Color('transparent'))
       yield* paintStrokes(canvas, layerStrokes, scale, fadesUnlinkedInk)
       canvas.restore()
-      changedLayers.push(tool)
+      changedLayers.set(tool, expandBounds(mergeBounds(layerStrokes), padding))
     }
-    for (const tool of changedLayers) {
+    for (const [tool, strokeBounds] of changedLayers) {
+      paintedBounds[tool] = mergeBounds([strokeBounds, paintedBounds[tool] ?? strokeBounds])
       images[tool]?.dispose()
       images[tool] = getSurface(tool).makeImageSnapshot()
       imageByteCount = getImageByteCount(images[tool])
@@ -130,6 +134,7 @@ export function createInkTile({ bounds, scale }: TileCell, source: InkSource): I
     bounds,
     scale,
     images,
+    paintedBounds,
     invalidateBounds,
     releaseSurfaces,
     isReady: () => isReady,
@@ -178,7 +183,8 @@ export function drawInkPatches(
     paint.setBlendMode(INK_BLEND_MODES[tool])
     for (const { tile, bounds } of patches) {
       const image = tile.images[tool]
-      if (image) drawTilePatch(canvas, image, tile, bounds, paint)
+      const area = intersectBounds(bounds, tile.paintedBounds[tool] ?? bounds)
+      if (image && area) drawTilePatch(canvas, image, tile, area, paint)
     }
   })
 }

@@ -1,11 +1,7 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
-import {
-  alignPoints,
-  convertToDocumentPoint,
-  translateTransform,
-  type ViewportTransform,
-} from '@/ink/layout/viewportGeometry'
+import { advanceMotion, dragTransform } from '@/ink/layout/scrollPhysics'
+import type { ViewportTransform } from '@/ink/layout/viewportGeometry'
 import type { Point } from '@/types/geometry'
 import type { SharedViewport } from '../stores/viewport'
 import {
@@ -17,14 +13,10 @@ import {
   type TrackedTouch,
 } from './touchTracker'
 
-/** Velocity decays by 0.998 each millisecond, like a scroll view at its normal deceleration rate. */
-const MOMENTUM_TIME_CONSTANT_MS = 500
+/** Touch events and animation frames have separate clocks, so the first step has a nominal duration. */
+const FIRST_STEP_MS = 8
 
-/** In view points for each millisecond. */
-const MIN_FLING_SPEED = 0.15
-const MIN_MOMENTUM_SPEED = 0.02
-
-export interface TouchEvent {
+interface TouchEvent {
   changedTouches: readonly TrackedTouch[]
 }
 
@@ -67,41 +59,34 @@ export function createTouchHandlers(
     sharedViewport.set({ transform, limits, version })
   }
 
-  const startMomentum = (velocity: Point): void => {
+  const startMotion = (initialVelocity: Point): void => {
     'worklet'
-    const speed = Math.hypot(velocity.x, velocity.y)
-    if (speed < MIN_FLING_SPEED) return
     const startVersion = sharedViewport.get().version
     const gestureStartTimeMs = sharedTracker.get().startTimeMs
-    const startTimeMs = performance.now()
-    let previousDecay = 1
-    function advanceMomentum(): void {
-      const { transform, limits, version } = sharedViewport.get()
-      // A new touch, or a change from the JavaScript thread, stops it.
-      if (version !== startVersion || sharedTracker.get().startTimeMs !== gestureStartTimeMs) return
-      const decay = Math.exp((startTimeMs - performance.now()) / MOMENTUM_TIME_CONSTANT_MS)
-      const durationMs = (previousDecay - decay) * MOMENTUM_TIME_CONSTANT_MS
-      previousDecay = decay
-      const offset = { x: velocity.x * durationMs, y: velocity.y * durationMs }
-      const next = translateTransform(transform, offset, limits)
-      const hasMoved =
-        next.translateX !== transform.translateX || next.translateY !== transform.translateY
-      if (hasMoved) setTransform(next)
-      if ((hasMoved || durationMs === 0) && speed * decay > MIN_MOMENTUM_SPEED) {
-        requestAnimationFrame(advanceMomentum)
-      }
+    function requestStep(velocity: Point, previousTimeMs: number | null): void {
+      requestAnimationFrame((timeMs) => {
+        const { transform, limits, version } = sharedViewport.get()
+        // A new touch, or a change from the JavaScript thread, stops the motion.
+        if (version !== startVersion) return
+        if (sharedTracker.get().startTimeMs !== gestureStartTimeMs) return
+        const elapsedMs = previousTimeMs === null ? FIRST_STEP_MS : timeMs - previousTimeMs
+        const motion = advanceMotion(transform, velocity, elapsedMs, limits)
+        setTransform(motion.transform)
+        if (motion.velocity) requestStep(motion.velocity, timeMs)
+      })
     }
-    requestAnimationFrame(advanceMomentum)
+    requestStep(initialVelocity, null)
   }
 
   const applyAction = (action: TouchAction | null): void => {
     'worklet'
     if (!action) return
-    if (action.type === 'fling') return startMomentum(action.velocity)
-    if (action.type !== 'transform') return scheduleOnRN(onAction, action)
+    if (action.type === 'release') return startMotion(action.velocity)
     const { transform, limits } = sharedViewport.get()
-    const documentPoint = convertToDocumentPoint(transform, action.from)
-    setTransform(alignPoints(documentPoint, action.to, transform.zoom * action.scale, limits))
+    if (action.type === 'transform') return setTransform(dragTransform(transform, action, limits))
+    scheduleOnRN(onAction, action)
+    // The touch can have interrupted the return from an overscroll.
+    if (sharedTracker.get().touches.length === 0) startMotion({ x: 0, y: 0 })
   }
 
   return {

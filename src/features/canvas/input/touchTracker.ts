@@ -13,6 +13,9 @@ const STROKE_COMMIT_DISTANCE = 48
 const MAX_TAP_DURATION_MS = 400
 const VELOCITY_WINDOW_MS = 100
 
+/** In view points for each millisecond. A slower release has no momentum. */
+const MIN_FLING_SPEED = 0.15
+
 export interface TrackedTouch extends Point {
   id: number
 }
@@ -23,7 +26,7 @@ export type TouchAction =
   /** The document point under `from` moves to `to`, and the zoom is multiplied by `scale`. */
   | { type: 'transform'; from: Point; to: Point; scale: number }
   /** `velocity` is in view points for each millisecond. */
-  | { type: 'fling'; velocity: Point }
+  | { type: 'release'; velocity: Point }
 
 /** State of one finger gesture. Every function here is a worklet and mutates it on the UI thread. */
 export interface TouchTracker {
@@ -133,19 +136,18 @@ export function moveTouches(
   return { type: 'transform', from, to: centroid, scale }
 }
 
-function createFlingAction(tracker: TouchTracker, timeMs: number): TouchAction | null {
+function measureVelocity(tracker: TouchTracker, timeMs: number): Point {
   'worklet'
   const samples = tracker.recentCentroids.filter(
     (sample) => timeMs - sample.timeMs <= VELOCITY_WINDOW_MS
   )
-  if (samples.length < 3) return null
+  if (samples.length < 3) return { x: 0, y: 0 }
   const first = samples[0]
   const last = samples[samples.length - 1]
   const durationMs = Math.max(1, timeMs - first.timeMs)
-  return {
-    type: 'fling',
-    velocity: { x: (last.x - first.x) / durationMs, y: (last.y - first.y) / durationMs },
-  }
+  const x = (last.x - first.x) / durationMs
+  const y = (last.y - first.y) / durationMs
+  return Math.hypot(x, y) < MIN_FLING_SPEED ? { x: 0, y: 0 } : { x, y }
 }
 
 export function removeTouch(
@@ -174,9 +176,8 @@ export function removeTouch(
   if (tracker.mode === 'tool') {
     return { type: 'tool', phase: isCancelled ? 'cancel' : 'up', point: { x, y } }
   }
-  if (isCancelled) return null
-  if (tracker.mode !== 'undecided') return createFlingAction(tracker, timeMs)
-  return timeMs - tracker.startTimeMs <= MAX_TAP_DURATION_MS
+  if (isCancelled) return { type: 'release', velocity: { x: 0, y: 0 } }
+  return tracker.mode === 'undecided' && timeMs - tracker.startTimeMs <= MAX_TAP_DURATION_MS
     ? { type: 'tap', point: { x, y } }
-    : null
+    : { type: 'release', velocity: measureVelocity(tracker, timeMs) }
 }

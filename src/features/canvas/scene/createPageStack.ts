@@ -1,4 +1,4 @@
-import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
+import { PaintStyle, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
 import { expandBounds } from '@/ink/geometry/bounds'
 import type { PageLayout } from '@/ink/layout/pageLayout'
 import { findFramesInRange } from '@/ink/layout/pageNavigation'
@@ -22,7 +22,7 @@ import { convertToPageBounds, drawInFrame, type SceneSpace } from './sceneGeomet
 const PREFETCH_MARGIN = 256
 
 /** The UI thread can scroll this far into the recorded scene while JavaScript is busy. */
-const SCENE_MARGIN = 900
+const SCENE_MARGIN = 1200
 
 /** A page keeps its images and its strokes within this distance. */
 const RETENTION_MARGIN = 3000
@@ -46,7 +46,14 @@ export interface PlannedResource {
   distance: number
 }
 
+export interface SceneLayers {
+  options: PlanOptions
+  pictures: Record<InkTool, SkPicture>
+  dispose(): void
+}
+
 export interface ScenePlan {
+  options: PlanOptions
   /** Visible first, then nearest first. */
   resources: PlannedResource[]
   visibleViews: PageView[]
@@ -56,8 +63,7 @@ export interface ScenePlan {
 export interface PageStack {
   setFilter(filter: InkFilter): void
   planScene(options: PlanOptions): ScenePlan
-  /** The caller disposes the pictures. */
-  recordLayers(options: PlanOptions): Record<InkTool, SkPicture>
+  recordLayers(options: PlanOptions): SceneLayers
   dispose(): void
 }
 
@@ -70,8 +76,9 @@ function getDistanceFromCenter(area: Bounds, { minX, minY, maxX, maxY }: Bounds)
 function drawPageBorder(canvas: SkCanvas, page: Page, scale: number): void {
   drawWithPaint((paint) => {
     paint.setAntiAlias(false)
+    paint.setStyle(PaintStyle.Stroke)
     paint.setColor(Skia.Color(lightPalette.shadow))
-    canvas.drawRect(convertToRectangle(expandBounds(getPageBounds(page), 1 / scale)), paint)
+    canvas.drawRect(convertToRectangle(expandBounds(getPageBounds(page), 0.5 / scale)), paint)
   })
 }
 
@@ -99,7 +106,8 @@ export function createPageStack(resources: SceneResources, onChange: () => void)
       filter = nextFilter
       views.forEach((view) => view.setFilter(filter))
     },
-    planScene({ layout, visibleBounds, zoom, rasterBounds, rasterZoom, space }) {
+    planScene(options) {
+      const { layout, visibleBounds, zoom, rasterBounds, rasterZoom, space } = options
       const retainedBounds = expandBounds(visibleBounds, RETENTION_MARGIN / zoom)
       retainViews(findFramesInRange(layout, retainedBounds).map((frame) => frame.page))
       const prefetchBounds = expandBounds(rasterBounds, PREFETCH_MARGIN / rasterZoom)
@@ -123,9 +131,10 @@ export function createPageStack(resources: SceneResources, onChange: () => void)
           (first, second) =>
             Number(second.isVisible) - Number(first.isVisible) || first.distance - second.distance
         )
-      return { resources: planned, visibleViews }
+      return { options, resources: planned, visibleViews }
     },
-    recordLayers({ layout, visibleBounds, zoom, space }) {
+    recordLayers(options) {
+      const { layout, visibleBounds, zoom, space } = options
       const sceneBounds = expandBounds(visibleBounds, SCENE_MARGIN / zoom)
       const painters = findFramesInRange(layout, sceneBounds).map((frame) => {
         const region = convertToPageBounds(sceneBounds, frame)
@@ -140,7 +149,9 @@ export function createPageStack(resources: SceneResources, onChange: () => void)
             })
           }
         })
-      return { highlighter: recordLayer('highlighter'), pen: recordLayer('pen') }
+      const pictures = { highlighter: recordLayer('highlighter'), pen: recordLayer('pen') }
+      const dispose = (): void => Object.values(pictures).forEach((picture) => picture.dispose())
+      return { options, pictures, dispose }
     },
   }
 }

@@ -10,6 +10,7 @@ export interface RasterQueue {
   setResources(resources: readonly (InkTile | AsyncImage)[]): void
   /** Applies edits to tiles that are already displayed, now, for about `durationMs` at most. */
   flushEdits(durationMs: number): void
+  isIdle(): boolean
 }
 
 /** Rasterizes tiles through the scheduler, and loads images. `onProgress` follows each new image. */
@@ -61,6 +62,7 @@ export function createRasterQueue(
   }
 
   return {
+    isIdle: () => !findPendingTile() && images.every((image) => image.isSettled()),
     setResources(resources) {
       tiles = resources.filter((resource) => 'runStep' in resource)
       images = resources.filter((resource) => 'loadImage' in resource)

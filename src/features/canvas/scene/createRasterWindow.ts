@@ -1,5 +1,5 @@
 import { getVisibleBounds } from '@/ink/layout/viewportGeometry'
-import type { Bounds, Size } from '@/types/geometry'
+import type { Size } from '@/types/geometry'
 import type { Viewport } from '../stores/viewport'
 import type { PlanOptions } from './createPageStack'
 import { snapToPixel } from './sceneGeometry'
@@ -10,25 +10,26 @@ const ZOOM_SETTLE_DELAY_MS = 120
 /** They are also rasterized during a zoom gesture, each time it has scaled them by this factor. */
 const MAX_STRETCH_FACTOR = 2.5
 
-/** The scene is planned again once an edge of the view has moved this many view points. */
-const REPLAN_DISTANCE = 96
-
 /** Decides where, and at which scale, the pages are rasterized as the viewport moves. */
 export interface RasterWindow {
-  /** Returns the same object until the viewport has changed enough to need a new plan. */
-  getPlanOptions(viewSize: Size, isForced: boolean): PlanOptions
+  getPlanOptions(viewSize: Size): PlanOptions
   /** The displayed zoom differs from that of the tiles. */
   isZooming(): boolean
   dispose(): void
 }
 
-function getEdgeDistance(first: Bounds, second: Bounds): number {
-  return Math.max(
-    Math.abs(first.minX - second.minX),
-    Math.abs(first.minY - second.minY),
-    Math.abs(first.maxX - second.maxX),
-    Math.abs(first.maxY - second.maxY)
+/** How far the view's edges have moved, in view points. Infinite if the layout or the scale differs. */
+export function getViewDistance(previous: PlanOptions, next: PlanOptions): number {
+  if (previous.layout !== next.layout || previous.rasterZoom !== next.rasterZoom) return Infinity
+  const from = previous.visibleBounds
+  const to = next.visibleBounds
+  const distance = Math.max(
+    Math.abs(from.minX - to.minX),
+    Math.abs(from.minY - to.minY),
+    Math.abs(from.maxX - to.maxX),
+    Math.abs(from.maxY - to.maxY)
   )
+  return distance * next.zoom
 }
 
 export function createRasterWindow(
@@ -46,7 +47,10 @@ export function createRasterWindow(
     lastZoom = zoom
     isZoomSettled = false
     clearTimeout(settleTimer)
-    settleTimer = setTimeout(() => {
+    settleTimer = setTimeout(async () => {
+      // When frames are slower than the delay, the gesture's next change is still to come.
+      for (let count = 0; count < 2; count++) await new Promise(requestAnimationFrame)
+      if (zoom !== lastZoom) return
       isZoomSettled = true
       onZoomSettle()
     }, ZOOM_SETTLE_DELAY_MS)
@@ -60,7 +64,7 @@ export function createRasterWindow(
   return {
     dispose: () => clearTimeout(settleTimer),
     isZooming: () => options?.rasterZoom !== viewport.getTransform().zoom,
-    getPlanOptions(viewSize, isForced) {
+    getPlanOptions(viewSize) {
       const layout = viewport.getLayout()
       const transform = viewport.getTransform()
       const { zoom } = transform
@@ -70,16 +74,9 @@ export function createRasterWindow(
         options?.layout === layout && canStretch(options, zoom)
           ? options
           : { rasterZoom: zoom, rasterBounds: visibleBounds }
-      if (
-        isForced ||
-        options?.layout !== layout ||
-        options.rasterZoom !== rasterZoom ||
-        getEdgeDistance(options.visibleBounds, visibleBounds) * zoom > REPLAN_DISTANCE
-      ) {
-        const scale = rasterZoom * pixelRatio
-        const space = { scale, origin: snapToPixel({ x: 0, y: visibleBounds.minY }, scale) }
-        options = { layout, visibleBounds, zoom, rasterBounds, rasterZoom, space }
-      }
+      const scale = rasterZoom * pixelRatio
+      const space = { scale, origin: snapToPixel({ x: 0, y: visibleBounds.minY }, scale) }
+      options = { layout, visibleBounds, zoom, rasterBounds, rasterZoom, space }
       return options
     },
   }

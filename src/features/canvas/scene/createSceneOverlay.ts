@@ -19,7 +19,7 @@ export interface SceneOverlay {
   /** Reads the tools and the player for a new frame, and returns what the tiles must show. */
   updateFilter(scale: number): InkFilter
   /** Returns whether the overlay has ink in this frame or had some in the previous one. */
-  updateInk(plan: ScenePlan, layout: PageLayout, scale: number): boolean
+  updateInk(plan: ScenePlan): boolean
   listTiles(): readonly InkTile[]
   drawLayer(canvas: SkCanvas, layer: InkTool, layout: PageLayout, space: SceneSpace): void
   dispose(): void
@@ -67,7 +67,9 @@ export function createSceneOverlay(
       }
       return filter
     },
-    updateInk(plan, layout, scale) {
+    updateInk(plan) {
+      const { layout, space } = plan.options
+      const { scale } = space
       const sources: OverlaySources = new Map()
       const item = selectionItem
       if (item) sources.set(item, () => item)

@@ -5,18 +5,26 @@ import { getPlayer } from '@/features/playback/stores/player'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
 import { recordPicture } from '@/ink/rendering/skiaResources'
 import { createImageCache } from '@/ink/tiles/createImageCache'
-import type { InkTool } from '@/types/entities'
-import type { Point, Size } from '@/types/geometry'
+import type { Point } from '@/types/geometry'
 import { getViewport } from '../stores/viewport'
 import { createItemImages } from './createItemImages'
-import { createPageStack, type PlanOptions, type ScenePlan } from './createPageStack'
+import {
+  createPageStack,
+  type PlanOptions,
+  type SceneLayers,
+  type ScenePlan,
+} from './createPageStack'
 import { createRasterQueue } from './createRasterQueue'
-import { createRasterWindow } from './createRasterWindow'
+import { createRasterWindow, getViewDistance } from './createRasterWindow'
 import { createSceneOverlay } from './createSceneOverlay'
 import { drawToolOverlay } from './drawToolOverlay'
 import { getSceneStatus, type SceneStatus } from './sceneStatus'
 
 const MAX_CACHE_BYTE_COUNT = 160 * 2 ** 20
+
+/** After the view has moved this many view points, tiles are requested and the pages are recorded again. */
+const REPLAN_DISTANCE = 96
+const RERECORD_DISTANCE = 384
 
 /** Erasing and Replay update their tiles within the frame, for this long at most. */
 const EDIT_FLUSH_DURATION_MS = 6
@@ -42,12 +50,6 @@ export interface SceneRenderer {
   dispose(): void
 }
 
-interface Scene {
-  options: PlanOptions
-  plan: ScenePlan
-  layers: Record<InkTool, SkPicture>
-}
-
 /**
  * Records the pages around the viewport and the overlay as one picture, so tiles and overlay always
  * change together. Panning and zooming only transform that picture, on the UI thread.
@@ -66,7 +68,9 @@ export function createSceneRenderer(
   const overlay = createSceneOverlay(session, itemImages, invalidateScene)
   const rasterQueue = createRasterQueue(runtime, invalidateScene)
   const rasterWindow = createRasterWindow(viewport, pixelRatio, requestRender)
-  let scene: Scene | null = null
+  let plan: ScenePlan | null = null
+  let layers: SceneLayers | null = null
+  let drawnToolOverlay = tools.overlay.getState()
   let isSceneStale = true
   let isRenderQueued = false
   let animationFrameId: number | null = null
@@ -87,51 +91,55 @@ export function createSceneRenderer(
     })
   }
 
-  function disposeLayers(): void {
-    for (const layer of INK_LAYERS) scene?.layers[layer].dispose()
-  }
-
-  function updateScene(viewSize: Size): Scene {
-    const filter = overlay.updateFilter(viewport.getTransform().zoom * pixelRatio)
-    pageStack.setFilter(filter)
-    if (isSceneStale && (filter.replayPosition || tools.overlay.getState().eraser)) {
-      rasterQueue.flushEdits(EDIT_FLUSH_DURATION_MS)
-    }
-    const options = rasterWindow.getPlanOptions(viewSize, isSceneStale)
-    isSceneStale = false
-    if (options === scene?.options) return scene
-    const plan = pageStack.planScene(options)
-    const resources = plan.resources.map(({ resource }) => resource)
+  function updatePlan(options: PlanOptions): ScenePlan {
+    if (plan && !isSceneStale && getViewDistance(plan.options, options) < REPLAN_DISTANCE)
+      return plan
+    const nextPlan = pageStack.planScene(options)
+    const resources = nextPlan.resources.map(({ resource }) => resource)
     rasterQueue.setResources([...overlay.listTiles(), ...resources])
     cache.evictEntries(resources)
-    disposeLayers()
-    return { options, plan, layers: pageStack.recordLayers(options) }
+    return nextPlan
   }
 
-  let drawnToolOverlay = tools.overlay.getState()
+  function updateLayers(options: PlanOptions): SceneLayers {
+    if (layers && !isSceneStale && getViewDistance(layers.options, options) < RERECORD_DISTANCE) {
+      return layers
+    }
+    layers?.dispose()
+    return pageStack.recordLayers(options)
+  }
+
+  function emitFrame({ options: { layout, space }, pictures }: SceneLayers): void {
+    drawnToolOverlay = tools.overlay.getState()
+    const picture = recordPicture((canvas) => {
+      for (const layer of INK_LAYERS) {
+        canvas.drawPicture(pictures[layer])
+        overlay.drawLayer(canvas, layer, layout, space)
+      }
+      drawToolOverlay(canvas, drawnToolOverlay, layout, space, viewport.getTransform().zoom)
+    })
+    onFrame({ picture, origin: space.origin })
+  }
 
   function renderFrame(): void {
     isRenderQueued = false
     const viewSize = viewport.getViewSize()
     if (isDisposed || !viewSize) return
-    const previousScene = scene
-    scene = updateScene(viewSize)
-    const { plan, layers } = scene
-    const { layout, space } = scene.options
+    const options = rasterWindow.getPlanOptions(viewSize)
     const toolOverlay = tools.overlay.getState()
-    const hasOverlayInk = overlay.updateInk(plan, layout, space.scale)
-    const haveToolsChanged =
-      toolOverlay !== drawnToolOverlay || (toolOverlay.selection && rasterWindow.isZooming())
-    if (scene !== previousScene || hasOverlayInk || haveToolsChanged) {
-      drawnToolOverlay = toolOverlay
-      const picture = recordPicture((canvas) => {
-        for (const layer of INK_LAYERS) {
-          canvas.drawPicture(layers[layer])
-          overlay.drawLayer(canvas, layer, layout, space)
-        }
-        drawToolOverlay(canvas, toolOverlay, layout, space, viewport.getTransform().zoom)
-      })
-      onFrame({ picture, origin: space.origin })
+    const filter = overlay.updateFilter(options.space.scale)
+    pageStack.setFilter(filter)
+    if (isSceneStale && (filter.replayPosition || toolOverlay.eraser)) {
+      rasterQueue.flushEdits(EDIT_FLUSH_DURATION_MS)
+    }
+    const previousLayers = layers
+    plan = updatePlan(options)
+    layers = updateLayers(options)
+    isSceneStale = false
+
+    const hasOverlayInk = overlay.updateInk(plan)
+    if (layers !== previousLayers || hasOverlayInk || toolOverlay !== drawnToolOverlay) {
+      emitFrame(layers)
     }
     const status = getSceneStatus(plan)
     onStatus(status === 'sharp' && rasterWindow.isZooming() ? 'approximate' : status)
@@ -151,19 +159,17 @@ export function createSceneRenderer(
   return {
     getCacheByteCount: cache.getByteCount,
     isIdle: () =>
-      scene !== null &&
       !isSceneStale &&
       !isRenderQueued &&
       !rasterWindow.isZooming() &&
-      scene.plan.visibleViews.every((view) => view.isLoaded()) &&
-      [...overlay.listTiles(), ...scene.plan.resources.map(({ resource }) => resource)].every(
-        (resource) => resource.isSettled()
-      ),
+      rasterQueue.isIdle() &&
+      plan !== null &&
+      getSceneStatus(plan) === 'sharp',
     dispose() {
       isDisposed = true
       for (const unsubscribe of subscriptions) unsubscribe()
       rasterQueue.setResources([])
-      disposeLayers()
+      layers?.dispose()
       for (const part of [rasterWindow, overlay, pageStack, itemImages]) part.dispose()
     },
   }

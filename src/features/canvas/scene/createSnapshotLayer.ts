@@ -4,7 +4,6 @@ import { createAsyncImage, type AsyncImage } from '@/ink/tiles/createAsyncImage'
 import type { ImageCache } from '@/ink/tiles/createImageCache'
 import { drawTilePatch } from '@/ink/tiles/tileGrid'
 import type { Runtime } from '@/runtime/Runtime'
-import type { FilePath } from '@/services/FileStore'
 import type { Page } from '@/types/entities'
 import type { Bounds } from '@/types/geometry'
 import { getPageSnapshots } from '../stores/pageSnapshots'
@@ -18,7 +17,7 @@ export interface SnapshotLayer {
   dispose(): void
 }
 
-/** `onChange` runs when it becomes known whether a snapshot exists, and for each new one. */
+/** `onChange` runs when the page has another snapshot. */
 export function createSnapshotLayer(
   runtime: Runtime,
   cache: ImageCache,
@@ -28,8 +27,10 @@ export function createSnapshotLayer(
   const { imageStore } = runtime.services
   const bounds = getPageBounds(page)
   const group = cache.createGroup<AsyncImage>()
-  let currentPath: FilePath | null = null
-  const unsubscribe = getPageSnapshots(runtime).subscribeToSnapshot(page, (path) => {
+  const snapshots = getPageSnapshots(runtime)
+  let currentPath = snapshots.findKnownSnapshot(page)
+  const unsubscribe = snapshots.subscribeToSnapshot(page, (path) => {
+    if (path === currentPath) return
     currentPath = path
     onChange()
   })

@@ -20,6 +20,7 @@ import { listTileCells, type TileCell } from '@/ink/tiles/tileGrid'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Page } from '@/types/entities'
 import type { Bounds } from '@/types/geometry'
+import { isSamePaper } from './snapshotFiles'
 
 /** In pixels. */
 const MAX_SNAPSHOT_WIDTH = 560
@@ -86,7 +87,7 @@ export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promis
   let drafts: Draft[] = []
 
   function getDraft(page: Page): Draft {
-    const draft = drafts.find((candidate) => candidate.page === page) ?? createDraft(page)
+    const draft = drafts.find((candidate) => isSamePaper(candidate.page, page)) ?? createDraft(page)
     drafts = [...drafts.filter((other) => other !== draft), draft]
     if (drafts.length > MAX_DRAFT_COUNT) drafts.shift()?.surface.dispose()
     return draft

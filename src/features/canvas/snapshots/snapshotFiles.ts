@@ -9,6 +9,15 @@ function getPageDirectory(page: Page): FilePath {
   return `${getSnapshotDirectory(page.noteId)}/${page.id}`
 }
 
+/** Whether two objects describe one page with the same background and margin. */
+export function isSamePaper(first: Page, second: Page): boolean {
+  return (
+    first.id === second.id &&
+    first.background === second.background &&
+    first.marginWidth === second.marginWidth
+  )
+}
+
 async function readRevision({ database }: Runtime, pageId: number): Promise<number | undefined> {
   const row = await database.query
     .selectFrom('pages')

@@ -119,6 +119,17 @@ test('a swipe goes on with momentum and comes to rest', async () => {
   expect(getScrollY()).toBe(restingScrollY)
 })
 
+test('a drag past the first page meets resistance and returns', async () => {
+  const { sendTouch, getScrollY } = await openCanvas({ hasSeenStylus: true })
+  await sendTouch('down', 1, 300, 100)
+  for (const y of [150, 200, 250, 300]) await sendTouch('move', 1, 300, y)
+  expect(getScrollY()).toBeLessThan(-40)
+  expect(getScrollY()).toBeGreaterThan(-110)
+  await sendTouch('up', 1, 300, 300)
+  await vi.advanceTimersByTimeAsync(1000)
+  expect(getScrollY()).toBe(0)
+})
+
 test.each(['finger', 'stylus'])('a %s stops momentum', async (pointer) => {
   const { swipeUp, sendTouch, sendStylus, getScrollY } = await openCanvas({ hasSeenStylus: true })
   await swipeUp()

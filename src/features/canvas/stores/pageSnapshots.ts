@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/utils/createEmitter'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { createSnapshotRenderer } from '../snapshots/createSnapshotRenderer'
-import { readSnapshotPath, saveSnapshot } from '../snapshots/snapshotFiles'
+import { isSamePaper, readSnapshotPath, saveSnapshot } from '../snapshots/snapshotFiles'
 
 /** A snapshot is rendered once the page has not been edited for this long. */
 const EDIT_DEBOUNCE_MS = 700
@@ -18,6 +18,8 @@ interface Subscription {
   listener: (path: FilePath | null) => void
   /** Increases with each edit, which supersedes a refresh that is running. */
   generation: number
+  /** The snapshot of the present appearance, if it has been reported. */
+  path?: FilePath
   timer?: ReturnType<typeof setTimeout>
 }
 
@@ -57,7 +59,9 @@ export const getPageSnapshots = memoizeByScope((runtime: Runtime) => {
       if (!path) return false
       await enqueueRender(() => storeSnapshot(page, path, isCurrent))
     }
-    if (isCurrent()) listener(path)
+    if (!isCurrent()) return true
+    subscription.path = path
+    listener(path)
     return true
   }
 
@@ -77,6 +81,7 @@ export const getPageSnapshots = memoizeByScope((runtime: Runtime) => {
 
   function cancelRefresh(subscription: Subscription): void {
     subscription.generation++
+    subscription.path = undefined
     clearTimeout(subscription.timer)
   }
 
@@ -90,6 +95,9 @@ export const getPageSnapshots = memoizeByScope((runtime: Runtime) => {
   runtime.onDispose(() => subscriptions.forEach(cancelRefresh))
 
   return {
+    /** Returns the current snapshot without reading storage, if some subscriber already has it. */
+    findKnownSnapshot: (page: Page): FilePath | null =>
+      [...subscriptions].find((other) => other.path && isSamePaper(other.page, page))?.path ?? null,
     /** Reports the path of the page's snapshot now and after each edit, rendering it where needed. */
     subscribeToSnapshot(page: Page, listener: Subscription['listener']): Unsubscribe {
       const subscription = { page, listener, generation: 0 }

@@ -15,6 +15,7 @@ import {
 } from '@/ink/layout/pageNavigation'
 import {
   alignPoints,
+  clampTransform,
   convertToDocumentPoint,
   getContentArea,
   getVisibleBounds,
@@ -80,7 +81,7 @@ export const getViewport = memoizeByScope((session: NoteSession) => {
   }
 
   function setTransform(nextTransform: ViewportTransform): void {
-    storeTransform(nextTransform)
+    storeTransform(clampTransform(nextTransform, limits))
     sharedViewport.set({ transform, limits, version: ++version })
   }
 
@@ -89,7 +90,8 @@ export const getViewport = memoizeByScope((session: NoteSession) => {
     if (shallow(nextTransform, transform)) return
     if (nextTransform.zoom !== transform.zoom) isFittedToWidth = false
     commit(nextTransform)
-    selectPage(findCurrentFrame(layout, transform, limits.contentArea).page.id)
+    const frame = findCurrentFrame(layout, transform, limits.contentArea)
+    if (frame) selectPage(frame.page.id)
   }
 
   function selectPage(currentPageId: number): void {
