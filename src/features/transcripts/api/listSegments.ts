@@ -1,6 +1,12 @@
+import { sql } from 'kysely'
 import type { Runtime } from '@/runtime/Runtime'
-import { splitIntoGroups } from '@/utils/splitIntoGroups'
-import type { TranscriptSegment } from '../types'
+import type { TranscriptSegment, TranscriptWord } from '../types'
+
+/** One value for each segment: converting result rows costs more than parsing JSON. */
+const SERIALIZED_WORDS = sql<string>`json_group_array(json_object(
+  'id', id, 'text', text, 'recognizedText', recognized_text,
+  'startMs', start_ms, 'endMs', end_ms, 'segmentIndex', segment_index
+) ORDER BY id)`
 
 /** Returns the existing segments among the `segmentCount` that start at `firstSegmentIndex`. */
 export async function listSegments(
@@ -11,27 +17,16 @@ export async function listSegments(
 ): Promise<TranscriptSegment[]> {
   const rows = await database.query
     .selectFrom('transcript_words')
-    .select([
-      'id',
-      'text',
-      'recognized_text as recognizedText',
-      'start_ms as startMs',
-      'end_ms as endMs',
-      'segment_index as segmentIndex',
-    ])
+    .select(SERIALIZED_WORDS.as('words'))
     .where('recording_id', '=', recordingId)
     .where('segment_index', '>=', firstSegmentIndex)
     .where('segment_index', '<', firstSegmentIndex + segmentCount)
+    .groupBy('segment_index')
     .orderBy('segment_index')
-    .orderBy('id')
     .execute()
-  return splitIntoGroups(rows, ([first], word) => word.segmentIndex !== first.segmentIndex).map(
-    (words) => ({
-      recordingId,
-      segmentIndex: words[0].segmentIndex,
-      startMs: words[0].startMs,
-      endMs: words[words.length - 1].endMs,
-      words,
-    })
-  )
+  return rows.map((row) => {
+    const words: TranscriptWord[] = JSON.parse(row.words)
+    const [{ segmentIndex, startMs }] = words
+    return { recordingId, segmentIndex, startMs, endMs: words[words.length - 1].endMs, words }
+  })
 }

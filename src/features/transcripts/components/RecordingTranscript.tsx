@@ -30,7 +30,7 @@ export function RecordingTranscript({
   const runtime = useRuntime()
   const statusQuery = useTranscriptStatus(recording.id)
   const tracker = useWordTracker(recording.id)
-  const isRecorderOpen = useStore(getRecorder(runtime).store, (state) => state.status !== 'idle')
+  const openRecordingId = useStore(getRecorder(runtime).store, (state) => state.openRecording?.id)
   const isOtherJobActive = useStore(
     getTranscriptionQueue(runtime).store,
     ({ activeRecordingId }) => activeRecordingId !== null && activeRecordingId !== recording.id
@@ -49,7 +49,11 @@ export function RecordingTranscript({
 
   const status = statusQuery.data
   if (!status) return <TranscriptFallback query={statusQuery} />
-  const displayState = getDisplayState(recording, status, isRecorderOpen || isOtherJobActive)
+  const displayState = getDisplayState(status, {
+    isCapturing: openRecordingId === recording.id,
+    isQueueBusy: openRecordingId !== undefined || isOtherJobActive,
+  })
+  const isClosed = recording.state === 'finished' || recording.state === 'failed'
   const hasText = status.segmentCount > 0
 
   return (
@@ -70,7 +74,7 @@ export function RecordingTranscript({
           onWordPress={handleWordPress}
         />
       )}
-      {displayState !== 'recording' && (
+      {isClosed && (
         <TranscriptActions
           canCorrect={hasText}
           isCorrecting={isCorrecting}

@@ -1,4 +1,3 @@
-import type { Recording } from '@/features/recordings/types'
 import type { TranscriptStatus } from '../api/getTranscriptStatus'
 import type { TranscriptFailureReason } from '../types'
 
@@ -6,13 +5,19 @@ import type { TranscriptFailureReason } from '../types'
 export type DisplayState =
   'recording' | 'waiting' | 'running' | 'silent' | 'unavailable' | TranscriptFailureReason
 
-/** Returns null for a complete transcript. `isQueueBusy`: the recorder or another recording goes first. */
-export function getDisplayState(
-  recording: Pick<Recording, 'state'>,
-  status: TranscriptStatus,
+interface QueueConditions {
+  /** The recorder is on this recording. */
+  isCapturing: boolean
+  /** The recorder or another transcription goes first. */
   isQueueBusy: boolean
+}
+
+/** Returns null for a complete transcript. */
+export function getDisplayState(
+  status: TranscriptStatus,
+  { isCapturing, isQueueBusy }: QueueConditions
 ): DisplayState | null {
-  if (recording.state === 'recording' || recording.state === 'paused') return 'recording'
+  if (isCapturing) return 'recording'
   switch (status.state) {
     case 'pending':
     case 'running':
