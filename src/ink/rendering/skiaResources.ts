@@ -92,7 +92,8 @@ export function drawScaledImage(
   canvas: SkCanvas,
   image: SkImage,
   destination: Rectangle,
-  paint?: SkPaint
+  // The native binding accepts null but throws for undefined.
+  paint: SkPaint | null = null
 ): void {
   canvas.drawImageRectOptions(
     image,

@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia'
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import { doBoundsIntersect } from '@/ink/geometry/bounds'
 import { getBoxBounds } from '@/ink/geometry/orientedBox'
@@ -7,7 +7,7 @@ import { createFilteredInk } from '@/ink/rendering/createFilteredInk'
 import { drawImageItem } from '@/ink/rendering/drawImageItem'
 import { drawPaper, getPageBounds } from '@/ink/rendering/drawPaper'
 import { isItemVisible, type InkFilter } from '@/ink/rendering/inkFilter'
-import { drawWithPaint } from '@/ink/rendering/skiaResources'
+import { convertToRectangle, drawWithPaint } from '@/ink/rendering/skiaResources'
 import type { AsyncImage } from '@/ink/tiles/createAsyncImage'
 import type { ImageCache } from '@/ink/tiles/createImageCache'
 import {
@@ -108,6 +108,7 @@ export function createPageView(
   ): void {
     const filter = ink.getFilter()
     const pdfCoverage = pdfLayer?.getCoverage(region, scale)
+    canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
     drawPaper(canvas, page, scale)
     drawWithPaint((paint) => {
       paint.setAntiAlias(false)
