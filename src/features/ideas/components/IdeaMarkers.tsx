@@ -18,7 +18,7 @@ import { IdeaMarker } from './IdeaMarker'
 const MARKER_OFFSET = { x: 12 - MIN_TOUCH_TARGET / 2, y: -MIN_TOUCH_TARGET / 2 }
 
 /** Markers are clustered for zoom levels this far apart, so that a pinch rarely renders them. */
-const ZOOM_STEP_FACTOR = 1.25
+const ZOOM_STEP_FACTOR = 1.1
 
 function roundZoomDown(zoom: number): number {
   return ZOOM_STEP_FACTOR ** Math.floor(Math.log(zoom) / Math.log(ZOOM_STEP_FACTOR))

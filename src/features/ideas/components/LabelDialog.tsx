@@ -21,6 +21,7 @@ export function LabelDialog(): ReactElement | null {
       placeholder={t('recording.labels.placeholder')}
       initialValue={target.label ?? ''}
       maxLength={MAX_LABEL_LENGTH}
+      confirmLabel={t('recording.labels.save')}
       allowsEmptyValue={!isNew}
       onSubmit={(text) => saveIdeaLabel(session, target, text)}
       onClose={closeEditor}

@@ -4,6 +4,9 @@ import type { EndCause, RecordingFile, RecordingOutcome } from '../types'
 import { discardEmptyRecording } from './discardEmptyRecording'
 import { updateRecording } from './updateRecording'
 
+/** Finalization copies frames without encoding, so a much smaller output has lost audio. */
+const MIN_OUTPUT_SIZE_RATIO = 0.5
+
 export const OUTCOMES_BY_END_CAUSE: Record<EndCause, RecordingOutcome> = {
   stopped: { state: 'finished', failureReason: null },
   durationLimit: { state: 'finished', failureReason: null },
@@ -19,14 +22,17 @@ export const OUTCOMES_BY_END_CAUSE: Record<EndCause, RecordingOutcome> = {
 async function commitFinalizedFile(
   { database, services: { audioEngine, fileStore } }: Runtime,
   recording: RecordingFile,
-  outcome: RecordingOutcome
+  outcome: RecordingOutcome,
+  captureByteSize: number
 ): Promise<boolean> {
   const outputPath = createAssetPath(audioEngine.format.finalExtension)
   try {
     const { durationMs } = await audioEngine.finalizeRecording(recording.filePath, outputPath)
     if (durationMs === 0) return false
-    const byteSize = await fileStore.getByteSize(outputPath)
-    if (!byteSize) throw new Error(`outputPath ${outputPath} is missing or empty`)
+    const byteSize = (await fileStore.getByteSize(outputPath)) ?? 0
+    if (byteSize < captureByteSize * MIN_OUTPUT_SIZE_RATIO) {
+      throw new Error(`byteSize ${byteSize} is too small for captureByteSize ${captureByteSize}`)
+    }
     await database.commitBatch(
       [
         database.query
@@ -67,7 +73,9 @@ export async function finalizeRecording(
   const captureByteSize = (await services.fileStore.getByteSize(recording.filePath)) ?? 0
   let hasAudio: boolean
   try {
-    hasAudio = captureByteSize > 0 && (await commitFinalizedFile(runtime, recording, outcome))
+    hasAudio =
+      captureByteSize > 0 &&
+      (await commitFinalizedFile(runtime, recording, outcome, captureByteSize))
   } catch {
     updateRecording(runtime, recording, { ...outcome, durationMs: estimatedDurationMs }, [
       database.query

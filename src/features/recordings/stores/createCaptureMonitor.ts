@@ -16,7 +16,7 @@ export const STALL_TIMEOUT_MS = 2000
 /** Covers one report interval and the stop call, so that no file exceeds the limit. */
 const DURATION_LIMIT_MARGIN_MS = 500
 
-export interface CaptureProgress {
+interface CaptureProgress {
   elapsedMs: number
   /** Input level, 0 to 1. */
   level: number

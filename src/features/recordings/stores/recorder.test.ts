@@ -47,6 +47,23 @@ describe('states', () => {
     expect(new Set(await services.fileStore.readBytes(filePath))).toEqual(new Set([0]))
   })
 
+  test('a slow pause stays a pause', async () => {
+    const { recorder, engine, recordFor, advanceTime, listRecordings } =
+      await createAudioTestSession()
+    const { pauseRecording } = engine
+    engine.pauseRecording = () =>
+      pauseRecording().then(
+        (positionMs) =>
+          new Promise((resolve) => setTimeout(resolve, 2 * STALL_TIMEOUT_MS, positionMs))
+      )
+    await recordFor(1000)
+    void recorder.pauseRecording()
+    await advanceTime(3 * STALL_TIMEOUT_MS)
+
+    expect(engine.isCapturing()).toBe(false)
+    expect(await listRecordings()).toMatchObject([{ state: 'paused' }])
+  })
+
   test('repeated taps make one recording', async () => {
     const { recorder, session, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()

@@ -69,6 +69,7 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     if (!openRecording || hasStatus('stopping')) return
     const durationMs = monitor.progressStore.getState().elapsedMs
     monitor.stopMonitoring()
+    saveState(hasStatus('paused') ? 'paused' : 'recording', durationMs)
     store.setState({ status: 'stopping', isPausedForPlayback: false })
     void enqueueAudioCall(async () => {
       let nextRecording: RecordingFile | null = null
@@ -89,6 +90,8 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
   function pauseCapture(isPausedForPlayback: boolean): Promise<void> {
     return enqueueAudioCall(async () => {
       if (!hasStatus('recording', 'resuming')) return
+      // First, so that a slow call does not count as a stall, which would start a new recording.
+      monitor.pauseMonitoring(monitor.getOffsetMs(services.clock.getMonotonicTimeMs()))
       const positionMs = await services.audioEngine.pauseRecording()
       if (hasStatus('stopping')) return
       monitor.pauseMonitoring(positionMs)

@@ -54,6 +54,22 @@ describe('storage failures', () => {
     expect(listNoticeMessages()).toEqual(['Storage full'])
   })
 
+  test('a truncated finalized file does not replace the capture file', async () => {
+    const { engine, services, recorder, recordFor, listRecordings } = await createAudioTestSession()
+    engine.finalizeRecording = async (_capturePath, outputPath) => {
+      await services.fileStore.writeBytes(outputPath, new Uint8Array(20))
+      return { durationMs: 1000 }
+    }
+    await recordFor(10_000)
+    await recorder.stopRecording()
+
+    const [recording] = await listRecordings()
+    expect(recording).toMatchObject({ state: 'finished', durationMs: 10_000 })
+    expect(await services.fileStore.listFiles('assets')).toEqual([
+      { path: recording.filePath, byteSize: 200 },
+    ])
+  })
+
   test('a file that stops growing fails the recording', async () => {
     const { engine, recordFor, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
@@ -99,7 +115,7 @@ describe('launch recovery', () => {
     expect(runtime.notices.store.getState().notices).toEqual([])
   })
 
-  test.each([0, 1, 2, 3])(
+  test.each([0, 1, 2, 3, 4])(
     'a kill after %i of the writes of Stop loses no audio',
     async (writeCount) => {
       const audio = await createAudioTestSession()

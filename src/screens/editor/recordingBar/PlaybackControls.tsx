@@ -8,6 +8,7 @@ import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { toggleReplay } from '@/features/playback/api/resumePlayback'
 import { usePlayerState } from '@/features/playback/hooks/usePlayerState'
 import { getPlayer, SKIP_SECONDS } from '@/features/playback/stores/player'
+import { spacing } from '@/theme/tokens'
 import { PlayButton } from './PlayButton'
 import { RecordingsMenu } from './RecordingsMenu'
 import { SkipButton } from './SkipButton'
@@ -62,5 +63,5 @@ export function PlaybackControls({ width }: { width: number }): ReactElement {
 
 const styles = StyleSheet.create({
   transport: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  replay: { borderWidth: 0, paddingHorizontal: 12 },
+  replay: { borderWidth: 0, paddingHorizontal: spacing.md },
 })

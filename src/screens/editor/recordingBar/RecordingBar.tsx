@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Typography } from '@/components/Typography'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { useRecordings } from '@/features/recordings/api/listRecordings'
@@ -14,10 +14,14 @@ import { PlaybackControls } from './PlaybackControls'
 
 const MIN_HINT_WIDTH = 320
 
+/** From this width, Record keeps its label beside the playback controls. */
+const MIN_RECORD_LABEL_WIDTH = 485
+
 /** The recording controls, in one row of `width` points. The scrubber is `RecordingBarFooter`. */
 export function RecordingBar({ width }: { width: number }): ReactElement {
   const { t } = useTranslation()
   const { runtime, noteId } = useNoteSession()
+  const { fontScale } = useWindowDimensions()
   const isRecordingHere = useRecorderState(({ openRecording }) => openRecording?.noteId === noteId)
   const isStarting = useRecorderState(({ status }) => status === 'starting')
   // The row of a recording that is starting exists before its capture does.
@@ -41,7 +45,7 @@ export function RecordingBar({ width }: { width: number }): ReactElement {
         <CaptureControls width={width} />
       ) : (
         <>
-          <RecordButton hasLabel={!hasAudio} />
+          <RecordButton hasLabel={!hasAudio || width >= MIN_RECORD_LABEL_WIDTH * fontScale} />
           {hasAudio && <PlaybackControls width={width} />}
           {hasAudio === false && width >= MIN_HINT_WIDTH && (
             <Typography

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
+import { useDateFormatter } from '@/features/notes/hooks/useDateFormatter'
 import type { Recording } from '@/features/recordings/types'
 import { isRecordingClosed } from '@/features/recordings/utils/isRecordingClosed'
 import { createThemedStyles } from '@/theme/createThemedStyles'
@@ -28,6 +29,7 @@ export function RecordingRow({
 }: RecordingRowProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
+  const formatDate = useDateFormatter()
   const duration = isRecordingClosed(recording)
     ? formatDuration(recording.durationMs)
     : t('recording.list.saving')
@@ -38,7 +40,7 @@ export function RecordingRow({
           {t('recording.list.name', { number })}
         </Typography>
         <Typography variant="caption" color="textSecondary" isTabular>
-          {duration} · {t('recording.list.startedAt', { date: new Date(recording.startedAt) })}
+          {duration} · {formatDate(recording.startedAt)}
         </Typography>
         {recording.failureReason && (
           <Typography variant="caption" color="warningText">

@@ -1,6 +1,7 @@
 import { use, useRef, useState, type RefObject } from 'react'
 import type { GestureResponderEvent, View, ViewProps } from 'react-native'
 import { PressGuardContext } from '@/components/PressGuardContext'
+import { MIN_TOUCH_TARGET } from '@/theme/tokens'
 import { clampNumber } from '@/utils/clampNumber'
 
 /** A touch that starts on a marker becomes a drag after this many points. */
@@ -32,8 +33,14 @@ export function useScrubGesture({ trackRef, isEnabled, onScrub }: ScrubGestureOp
     isScrubbing,
     responderProps: {
       onStartShouldSetResponderCapture(event) {
-        const isAccepted = isEnabled && (isPressAllowed?.(event) ?? true)
-        startPageX.current = isAccepted ? event.nativeEvent.pageX : null
+        const { pageX, pageY } = event.nativeEvent
+        startPageX.current = isEnabled && (isPressAllowed?.(event) ?? true) ? pageX : null
+        // Touches in a cluster's menu also arrive here, since it is a descendant in the React tree.
+        trackRef.current?.measure((_x, _y, _width, height, _trackPageX, trackPageY) => {
+          const distanceFromBottom = trackPageY + height - pageY
+          if (distanceFromBottom < 0 || distanceFromBottom > MIN_TOUCH_TARGET)
+            startPageX.current = null
+        })
         return false
       },
       onStartShouldSetResponder: () => startPageX.current !== null,
