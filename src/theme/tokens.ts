@@ -5,6 +5,9 @@ export const MIN_TOUCH_TARGET = 44
 /** Layouts narrower than this many points use their compact form. */
 export const COMPACT_WIDTH_BREAKPOINT = 700
 
+/** Lets the last row of a screen scroll clear of the recording pill. */
+export const LIST_END_PADDING = 80
+
 export const DISABLED_OPACITY = 0.4
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
@@ -12,7 +15,7 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const radii = { row: 8, control: 10, card: 12, dialog: 16, pill: 999 } as const
 
 /** Each weight is its own family, so no style sets `fontWeight`. */
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',

@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ErrorState'
 import { Skeleton } from '@/components/Skeleton'
 import { useScrollReset } from '@/components/useScrollReset'
 import { useDateFormatter } from '@/features/notes/hooks/useDateFormatter'
-import { spacing } from '@/theme/tokens'
+import { LIST_END_PADDING, spacing } from '@/theme/tokens'
 import { splitIntoChunks } from '@/utils/splitIntoChunks'
 import { getGridLayout } from './getGridLayout'
 import { NoteCard } from './NoteCard'
@@ -70,7 +70,7 @@ export function NoteGrid({
       windowSize={5}
       contentContainerStyle={{
         paddingHorizontal: gap,
-        paddingBottom: insets.bottom + 2 * spacing.xxl,
+        paddingBottom: insets.bottom + LIST_END_PADDING,
       }}
       onEndReached={loadNextBatch}
       renderItem={({ item: rowNotes }) => (

@@ -6,7 +6,7 @@ export interface LibraryNote extends NoteSummary {
   firstPage: Page
 }
 
-/** The screen hosts every dialog, since the lists recycle and unmount their rows. */
+/** The screen hosts every dialog, since the lists unmount their rows. */
 export type DialogRequest =
   | { type: 'createNotebook' }
   | { type: 'renameNotebook' | 'deleteNotebook'; notebook: Notebook }

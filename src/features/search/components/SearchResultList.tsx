@@ -9,7 +9,7 @@ import { TITLE_GROUP_ID } from '@/database/search/entryIds'
 import { useDateFormatter } from '@/features/notes/hooks/useDateFormatter'
 import { getNoteDisplayTitle } from '@/features/notes/utils/getNoteDisplayTitle'
 import { createThemedStyles } from '@/theme/createThemedStyles'
-import { spacing } from '@/theme/tokens'
+import { LIST_END_PADDING, spacing } from '@/theme/tokens'
 import type { SearchGroup, SearchMatch } from '../types'
 import { SearchResultRow } from './SearchResultRow'
 
@@ -91,7 +91,7 @@ export function SearchResultList({
       windowSize={5}
       contentContainerStyle={{
         paddingHorizontal: spacing.md,
-        paddingBottom: insets.bottom + spacing.xl,
+        paddingBottom: insets.bottom + LIST_END_PADDING,
       }}
       onEndReached={onEndReached}
     />
