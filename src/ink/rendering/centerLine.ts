@@ -12,7 +12,7 @@ const PRESSURE_SMOOTHING = 0.5
 const MAX_RADIUS_SLOPE = 0.3
 
 /** Closer samples add digitizer noise and no shape. */
-const MIN_SPACING_PIXELS = 1
+const MIN_SPACING_PIXELS = 1.5
 const SPACING_TO_WIDTH_RATIO = 0.5
 const MIN_SPACING = 0.2
 const MAX_SPACING = 1.25

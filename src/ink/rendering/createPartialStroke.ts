@@ -6,7 +6,7 @@ import { applyInkStyle, drawPathCommands } from './inkPaint'
 import { recordPicture } from './skiaResources'
 import { buildOutline } from './strokeOutline'
 
-const CHUNK_VERTEX_COUNT = 32
+const CHUNK_VERTEX_COUNT = 64
 
 /** A stroke that is being written or replayed. */
 export interface PartialStroke {

@@ -3,6 +3,7 @@ import { lightPalette } from '@/theme/palettes'
 import type { Page } from '@/types/entities'
 import type { Bounds, Point } from '@/types/geometry'
 import { clampNumber } from '@/utils/clampNumber'
+import { expandBounds } from '../geometry/bounds'
 import { convertToRectangle, drawWithPaint } from './skiaResources'
 
 export const GRID_SPACING = 20
@@ -42,5 +43,21 @@ export function drawPaper(canvas: SkCanvas, page: Page, scale: number): void {
       const x = page.width + 1 / scale
       canvas.drawLine(x, 0, x, page.height, paint)
     }
+  })
+}
+
+/** Draws a line one pixel wide just outside the page. */
+export function drawPageBorder(canvas: SkCanvas, page: Page, scale: number): void {
+  const { minX, minY, maxX, maxY } = expandBounds(getPageBounds(page), 0.5 / scale)
+  const corners = [
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+  ]
+  drawWithPaint((paint) => {
+    paint.setAntiAlias(false)
+    paint.setColor(Skia.Color(lightPalette.shadow))
+    canvas.drawPoints(PointMode.Polygon, [...corners, corners[0]], paint)
   })
 }

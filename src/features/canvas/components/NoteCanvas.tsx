@@ -1,9 +1,8 @@
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { Insets } from '@/ink/layout/viewportGeometry'
 import { useTheme } from '@/theme/useTheme'
-import type { Size } from '@/types/geometry'
 import { getCanvasInput } from '../stores/canvasInput'
 import { getViewport } from '../stores/viewport'
 import { PageSurface } from './PageSurface'
@@ -21,17 +20,22 @@ export function NoteCanvas({ insets, children }: NoteCanvasProps): ReactElement 
   const { colors } = useTheme()
   const { StylusInputView } = session.runtime.services
   const { handleStylusBatch, handleWheelInput } = getCanvasInput(session)
-  const [{ width, height }, setSize] = useState<Size>({ width: 0, height: 0 })
+  const viewRef = useRef<View>(null)
   const { top, left, right, bottom } = insets
 
-  useLayoutEffect(() => {
+  const updateGeometry = useCallback(() => {
+    const { width = 0, height = 0 } = viewRef.current?.getBoundingClientRect() ?? {}
     getViewport(session).setViewGeometry({ width, height }, { top, left, right, bottom })
-  }, [session, width, height, top, left, right, bottom])
+  }, [session, top, left, right, bottom])
+
+  // Measuring here starts loading the page before the first layout event.
+  useLayoutEffect(updateGeometry, [updateGeometry])
 
   return (
     <View
       style={[styles.container, { backgroundColor: colors.surfaceSunken }]}
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      ref={viewRef}
+      onLayout={updateGeometry}
     >
       <StylusInputView
         testID="page-canvas"

@@ -1,5 +1,5 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia'
-import { memo, useEffect, useState, type ReactElement } from 'react'
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
@@ -34,7 +34,7 @@ export const SceneCanvas = memo(function SceneCanvas({
     ]
   })
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const renderer = createSceneRenderer(session, { pixelRatio, onFrame: sendFrame, onStatus })
     return () => {
       renderer.dispose()

@@ -1,12 +1,11 @@
-import { PaintStyle, Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
+import { type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
 import { expandBounds } from '@/ink/geometry/bounds'
 import type { PageLayout } from '@/ink/layout/pageLayout'
 import { findFramesInRange } from '@/ink/layout/pageNavigation'
-import { getPageBounds } from '@/ink/rendering/drawPaper'
+import { drawPageBorder } from '@/ink/rendering/drawPaper'
 import { NO_FILTER, type InkFilter } from '@/ink/rendering/inkFilter'
-import { convertToRectangle, drawWithPaint, recordPicture } from '@/ink/rendering/skiaResources'
+import { recordPicture } from '@/ink/rendering/skiaResources'
 import { intersectBounds } from '@/ink/tiles/tileGrid'
-import { lightPalette } from '@/theme/palettes'
 import type { InkTool, Page } from '@/types/entities'
 import type { Bounds } from '@/types/geometry'
 import { clampNumber } from '@/utils/clampNumber'
@@ -71,15 +70,6 @@ function getDistanceFromCenter(area: Bounds, { minX, minY, maxX, maxY }: Bounds)
   const x = (area.minX + area.maxX) / 2
   const y = (area.minY + area.maxY) / 2
   return Math.hypot(x - clampNumber(x, minX, maxX), y - clampNumber(y, minY, maxY))
-}
-
-function drawPageBorder(canvas: SkCanvas, page: Page, scale: number): void {
-  drawWithPaint((paint) => {
-    paint.setAntiAlias(false)
-    paint.setStyle(PaintStyle.Stroke)
-    paint.setColor(Skia.Color(lightPalette.shadow))
-    canvas.drawRect(convertToRectangle(expandBounds(getPageBounds(page), 0.5 / scale)), paint)
-  })
 }
 
 export function createPageStack(resources: SceneResources, onChange: () => void): PageStack {

@@ -109,7 +109,8 @@ export function createPageView(
     const filter = ink.getFilter()
     const pdfCoverage = pdfLayer?.getCoverage(region, scale)
     canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
-    drawPaper(canvas, page, scale)
+    // Until the strokes are loaded, the snapshot covers the whole page.
+    if (isLoaded || !hasFallback()) drawPaper(canvas, page, scale)
     drawWithPaint((paint) => {
       paint.setAntiAlias(false)
       for (const { tile, bounds: patchBounds } of pdfCoverage?.patches ?? []) {

@@ -18,7 +18,7 @@ import { createRasterQueue } from './createRasterQueue'
 import { createRasterWindow, getViewDistance } from './createRasterWindow'
 import { createSceneOverlay } from './createSceneOverlay'
 import { drawToolOverlay } from './drawToolOverlay'
-import { getSceneStatus, type SceneStatus } from './sceneStatus'
+import { getSceneStatus, isSnapshotLoading, type SceneStatus } from './sceneStatus'
 
 const MAX_CACHE_BYTE_COUNT = 160 * 2 ** 20
 
@@ -134,6 +134,8 @@ export function createSceneRenderer(
     }
     const previousLayers = layers
     plan = updatePlan(options)
+    // A note opens with its ink, not with an empty page first.
+    if (!layers && isSnapshotLoading(plan)) return
     layers = updateLayers(options)
     isSceneStale = false
 

@@ -20,6 +20,12 @@ export function getSceneStatus({ resources, visibleViews }: ScenePlan): SceneSta
   return incompleteViews.every((view) => view.hasFallback()) ? 'approximate' : 'loading'
 }
 
+export function isSnapshotLoading({ visibleViews }: ScenePlan): boolean {
+  return visibleViews
+    .flatMap((view) => view.requestSnapshot())
+    .some(({ resource }) => !resource.isSettled())
+}
+
 /** Whether the visible ink tiles show every edit. */
 export function isInkCurrent({ resources, visibleViews }: ScenePlan): boolean {
   return (
