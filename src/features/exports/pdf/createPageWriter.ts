@@ -1,4 +1,4 @@
-import { JpegEmbedder, PngEmbedder, type PDFContext, type PDFRef } from '@cantoo/pdf-lib'
+import type { PDFContext, PDFRef } from '@cantoo/pdf-lib'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
@@ -15,14 +15,13 @@ import {
   INK_GRAPHICS_STATES,
 } from './contentOperators'
 import type { PdfFileWriter } from './createPdfFileWriter'
+import { embedPicture } from './embedPicture'
 import { getPageGeometry, type PageView } from './pageGeometry'
 import { readFileInChunks } from './readFileInChunks'
 import type { CopiedPage } from './source/openSourceDocument'
 
 /** Compression does not yield, so a dense page is written as several content streams. */
 const MAX_STREAM_LENGTH = 64 * 1024
-
-const PNG_FIRST_BYTE = 0x89
 
 type PageWriter = (page: Page, pageRef: PDFRef, background?: CopiedPage) => Promise<void>
 
@@ -63,12 +62,11 @@ export function createPageWriter(
 ): PageWriter {
   const imageRefsByAssetId = new Map<number, PDFRef>()
 
-  async function embedImage({ assetId, filePath }: ImageItem): Promise<PDFRef> {
+  async function getImageRef({ assetId, filePath }: ImageItem): Promise<PDFRef> {
     const embeddedRef = imageRefsByAssetId.get(assetId)
     if (embeddedRef) return embeddedRef
     const bytes = await readFileInChunks(runtime.services.fileStore, filePath, signal)
-    const embedder = await (bytes[0] === PNG_FIRST_BYTE ? PngEmbedder : JpegEmbedder).for(bytes)
-    const ref = await embedder.embedIntoContext(context)
+    const ref = await embedPicture(context, bytes)
     imageRefsByAssetId.set(assetId, ref)
     await flushObjects()
     return ref
@@ -84,7 +82,7 @@ export function createPageWriter(
     operators += formatOperator('cm', matrix) + formatPaperLines(page)
     for (const image of images) {
       const resourceName = `image${image.assetId}`
-      xObjects[resourceName] = await embedImage(image)
+      xObjects[resourceName] = await getImageRef(image)
       operators += formatImage(image, resourceName)
     }
     const orderedStrokes = INK_LAYERS.flatMap((tool) =>

@@ -14,6 +14,7 @@ import type { Panel } from './usePanels'
 
 /** How far the handle reaches into its panel. */
 const PANEL_OVERLAP = 6
+const GRIP_WIDTH = 4
 const ACCESSIBILITY_STEP = 40
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
@@ -69,7 +70,11 @@ export function ResizeHandle({ panel, sharedWidth }: ResizeHandleProps): ReactEl
           aria-valuemax={maxWidth}
           aria-valuenow={width}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          style={[styles.gripTarget, { alignItems: side === 'left' ? 'flex-start' : 'flex-end' }]}
+          style={[
+            styles.gripTarget,
+            panel.mode === 'overlay' && styles.overlayGripTarget,
+            { alignItems: side === 'left' ? 'flex-start' : 'flex-end' },
+          ]}
           onAccessibilityAction={stepWidth}
         >
           <View style={styles.grip} />
@@ -85,5 +90,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   right: { marginRight: -PANEL_OVERLAP },
   edge: { position: 'absolute', top: 0, bottom: 0, width: PANEL_OVERLAP + spacing.md },
   gripTarget: { paddingVertical: spacing.sm, paddingHorizontal: PANEL_OVERLAP + spacing.xs },
-  grip: { width: 4, height: 36, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
+  overlayGripTarget: { paddingHorizontal: PANEL_OVERLAP - GRIP_WIDTH / 2 },
+  grip: {
+    width: GRIP_WIDTH,
+    height: 36,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
 }))

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton'
 import { useLongOperation } from '@/components/useLongOperation'
 import { ToolButtons } from '@/features/drawing/components/ToolButtons'
 import { ToolStyleButton } from '@/features/drawing/components/ToolStyleButton'
+import { MIN_TOUCH_TARGET } from '@/theme/tokens'
 import { NoteTitle } from '../NoteTitle'
 import type { Panels } from '../panels/usePanels'
 import { RecordingBar } from '../recordingBar/RecordingBar'
@@ -39,7 +40,9 @@ export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): R
         <View role="toolbar" aria-label={t('editor.toolbar')} style={[styles.row, styles.tools]}>
           <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
           {renderButton(panels.leftPanelName)}
-          {hasTitle ? <NoteTitle /> : <View style={styles.spacer} />}
+          <View style={[styles.row, hasTitle ? styles.title : styles.spacer]}>
+            {hasTitle && <NoteTitle />}
+          </View>
           <Divider isVertical />
           <ToolButtons
             tools={[
@@ -51,7 +54,7 @@ export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): R
           />
           <ToolStyleButton />
           <Divider isVertical />
-          {!hasTitle && <View style={styles.spacer} />}
+          <View style={styles.spacer} />
           {renderButton('insertPicture')}
           {renderButton('importDocument')}
           <IconButton {...actions.undo} />
@@ -80,5 +83,7 @@ export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   tools: { flexGrow: 1, flexShrink: 1 },
+  // Four more buttons follow the tools than precede them, so this basis centres the tools.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 4 * MIN_TOUCH_TARGET },
   spacer: { flex: 1 },
 })

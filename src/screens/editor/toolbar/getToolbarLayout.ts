@@ -1,18 +1,18 @@
 import { COMPACT_WIDTH_BREAKPOINT, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
 import { clampNumber } from '@/utils/clampNumber'
 
-/** In order of priority. The items that do not fit move to the More menu. */
+/** In the order of the More menu. An item is in the toolbar if at least `slotCount` of them fit. */
 const FOLDABLE_ITEMS = [
-  'lasso',
-  'seek',
-  'pageList',
-  'redo',
-  'transcript',
-  'insertPicture',
-  'importDocument',
+  { name: 'lasso', slotCount: 1 },
+  { name: 'seek', slotCount: 2 },
+  { name: 'redo', slotCount: 4 },
+  { name: 'insertPicture', slotCount: 6 },
+  { name: 'importDocument', slotCount: 7 },
+  { name: 'pageList', slotCount: 3 },
+  { name: 'transcript', slotCount: 5 },
 ] as const
 
-export type FoldableItem = (typeof FOLDABLE_ITEMS)[number]
+export type FoldableItem = (typeof FOLDABLE_ITEMS)[number]['name']
 
 export const CARD_MARGIN = spacing.sm
 export const CARD_PADDING = spacing.xs
@@ -52,7 +52,9 @@ export function getToolbarLayout(editorWidth: number, hasRecordingBar: boolean):
   const hasTitle = spareWidth >= MIN_TITLE_WIDTH
   const position = isRowShared ? 'sharedRow' : 'ownRow'
   return {
-    foldedItems: FOLDABLE_ITEMS.slice(visibleCount),
+    foldedItems: FOLDABLE_ITEMS.filter((item) => item.slotCount > visibleCount).map(
+      (item) => item.name
+    ),
     hasTitle,
     recordingBarPosition: hasRecordingBar ? position : null,
     recordingBarWidth: isRowShared ? reservedBarWidth + (hasTitle ? 0 : spareWidth) : rowWidth,
