@@ -7,7 +7,7 @@ import type { Stroke, StrokeStyle } from './pageItems'
 export type StrokeGeometry = Pick<Stroke, keyof Bounds | 'durationMs' | 'points'>
 
 /** No paint may lie farther than this from the centre line, at any pressure. */
-export function getMaxStrokeRadius({ tool, width }: StrokeStyle): number {
+function getMaxStrokeRadius({ tool, width }: StrokeStyle): number {
   return width * (tool === 'pen' ? 0.775 : 0.5)
 }
 

@@ -10,7 +10,7 @@ export interface LiveStroke extends StrokeStyle {
   readonly points: StrokePoints
 }
 
-export interface EraserCursor extends Point {
+interface EraserCursor extends Point {
   radius: number
 }
 

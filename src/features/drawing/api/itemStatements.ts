@@ -47,7 +47,7 @@ function buildImageWrite(pageId: number, image: ImageItem): SqlStatement {
 }
 
 /** Inserts the rows of `items`, replacing those with the same ids. */
-export function buildItemWrites(pageId: number, items: PageItems): SqlStatement[] {
+function buildItemWrites(pageId: number, items: PageItems): SqlStatement[] {
   const strokeWrites = splitIntoChunks(items.strokes, MAX_BLOCK_STROKE_COUNT)
     .map(packStrokeBlock)
     .map(({ points, records }) => createStatement(WRITE_STROKES_SQL, [pageId, points, records]))

@@ -35,9 +35,8 @@ export const getPageContents = memoizeByScope((runtime: Runtime) => {
   function evictIdlePages(): void {
     let pageCount = 0
     let strokeCount = 0
-    for (const { content, loading, retainCount, unsavedEditCount } of [
-      ...entries.values(),
-    ].reverse()) {
+    const newestEntriesFirst = [...entries.values()].reverse()
+    for (const { content, loading, retainCount, unsavedEditCount } of newestEntriesFirst) {
       if (retainCount + unsavedEditCount > 0 || (loading && !content.isLoaded)) continue
       if (pageCount >= MAX_IDLE_PAGE_COUNT || strokeCount >= MAX_IDLE_STROKE_COUNT) {
         entries.delete(content.pageId)
@@ -66,6 +65,7 @@ export const getPageContents = memoizeByScope((runtime: Runtime) => {
   function startLoading(entry: CacheEntry): Promise<PageContent> {
     if (entry.loading) return entry.loading
     entry.loading = entry.readRemainingItems().then(() => {
+      // Runs while this page still counts as loading, so it is not evicted.
       evictIdlePages()
       entry.content.finishLoading()
       return entry.content
