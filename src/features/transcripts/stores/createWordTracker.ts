@@ -10,7 +10,7 @@ const HIGHLIGHT_HOLD_MS = 1000
 /** A larger change between two positions is a seek. */
 const MAX_PLAYBACK_STEP_MS = 3000
 
-export interface WordTrackerState {
+interface WordTrackerState {
   /** The word being spoken. Null during silence. */
   wordId: number | null
   /** The segment at or before the position. Null without a position or words, and while a seek loads. */
