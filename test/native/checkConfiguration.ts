@@ -38,6 +38,11 @@ const REQUIREMENTS: [path: string, description: string, pattern: RegExp][] = [
     /^\s*BackupExclusion\.excludeAppData\(\)/m,
   ],
   [
+    'ios/Inkcue/SceneDelegate.swift',
+    'the cancellation of system sheets',
+    /^\s*SystemSheets\.cancelSheet\(/m,
+  ],
+  [
     'ios/Inkcue/Transcriber/RecognitionSession.swift',
     'on-device recognition',
     /^\s*request\.requiresOnDeviceRecognition = true/m,
