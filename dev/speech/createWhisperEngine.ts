@@ -5,6 +5,7 @@ import { createSerialQueue } from '@/utils/createSerialQueue'
 import { createWavBlob } from '../audio/wavFormat'
 import { removeSilence } from './removeSilence'
 import type { SpeechEngine, SpeechInput } from './SpeechEngine'
+import { splitSegmentIntoWords } from './splitSegmentIntoWords'
 
 /** `vite.config.mts` serves both. The module starts its threads from its own URL, so it is not bundled. */
 const MODULE_URL = new URL('/whisper/shout.wasm.js', location.href).href
@@ -36,10 +37,8 @@ export async function createWhisperEngine(): Promise<SpeechEngine> {
       const file = new File([createWavBlob(new Blob([samples]))], 'range.wav')
       const options = {
         lang: languageCode,
-        threads: clampNumber(navigator.hardwareConcurrency - 1, 1, MAX_THREAD_COUNT),
-        // Together, these make each word its own segment.
-        max_len: 1,
-        split_on_word: true,
+        // The threads spin while they wait for each other, so each needs an idle core.
+        threads: clampNumber(Math.floor(navigator.hardwareConcurrency / 2), 1, MAX_THREAD_COUNT),
         suppress_non_speech: true,
       }
       transcriber.transcribe(file, options).then(resolve, reject)
@@ -51,13 +50,11 @@ export async function createWhisperEngine(): Promise<SpeechEngine> {
       const { samples, getSourceTimeMs } = removeSilence(input.samples)
       if (samples.length === 0) return []
       const result = await enqueueTranscription(() => transcribeSamples({ ...input, samples }))
-      const words = result.transcription
-        .map(({ text, offsets }) => ({
-          text: text.trim(),
-          startMs: getSourceTimeMs(offsets.from),
-          endMs: getSourceTimeMs(offsets.to),
-        }))
-        .filter((word) => word.text)
+      const words = result.transcription.flatMap(splitSegmentIntoWords).map((word) => ({
+        text: word.text,
+        startMs: getSourceTimeMs(word.startMs),
+        endMs: getSourceTimeMs(word.endMs),
+      }))
       return words.length > 0 ? [words] : []
     },
   }
