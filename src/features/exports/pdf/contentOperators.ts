@@ -50,11 +50,15 @@ export function formatPaperLines({ background, width, height, marginWidth }: Pag
   return `${color}${formatOperator('w', [PAPER_LINE_WIDTH])}${path.join('')}S\n`
 }
 
+export function formatXObject(resourceName: string, matrix: readonly number[]): string {
+  return `q ${formatOperator('cm', matrix)}/${resourceName} Do Q\n`
+}
+
 export function formatImage(image: ImageItem, resourceName: string): string {
   // An image fills the unit square, with its first row at the top.
   const [topLeft, , bottomRight, { x, y }] = getBoxCorners(image)
   const matrix = [bottomRight.x - x, bottomRight.y - y, topLeft.x - x, topLeft.y - y, x, y]
-  return `q ${formatOperator('cm', matrix)}/${resourceName} Do Q\n`
+  return formatXObject(resourceName, matrix)
 }
 
 /** Precedes the first `formatStroke`. */

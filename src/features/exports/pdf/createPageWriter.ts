@@ -1,4 +1,4 @@
-import type { PDFContext, PDFRef } from '@cantoo/pdf-lib'
+import type { PDFContext, PDFObject, PDFRef } from '@cantoo/pdf-lib'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
@@ -12,11 +12,12 @@ import {
   formatOperator,
   formatPaperLines,
   formatStroke,
+  formatXObject,
   INK_GRAPHICS_STATES,
 } from './contentOperators'
 import type { PdfFileWriter } from './createPdfFileWriter'
 import { embedPicture } from './embedPicture'
-import { getPageGeometry, type PageView } from './pageGeometry'
+import { getPageMatrix, transformBox, type PageView } from './pageGeometry'
 import { readFileInChunks } from './readFileInChunks'
 import type { CopiedPage } from './source/openSourceDocument'
 
@@ -75,10 +76,21 @@ export function createPageWriter(
   return async (page, pageRef, background) => {
     const { strokes, images } = (await getPageContents(runtime).loadPage(page.id)).listItems()
     const view: PageView = background ?? { cropBox: [0, 0, page.width, page.height], rotation: 0 }
-    const { matrix, mediaBox } = getPageGeometry(page, view)
+    const matrix = getPageMatrix(page, view)
 
-    const xObjects: Record<string, PDFRef | undefined> = { background: background?.form }
+    const xObjects: Record<string, PDFObject | undefined> = { background: background?.form }
     let operators = background ? '/background Do\n' : ''
+    const annotationRefs: PDFRef[] = []
+    for (const [index, { dictionary, opaqueAppearance }] of background?.annotations.entries() ??
+      []) {
+      // Viewers draw annotations above the page, where they would hide ink and pictures.
+      if (opaqueAppearance && strokes.length + images.length > 0) {
+        xObjects[`annotation${index}`] = opaqueAppearance.form
+        operators += formatXObject(`annotation${index}`, opaqueAppearance.matrix)
+      } else {
+        annotationRefs.push(context.register(dictionary))
+      }
+    }
     operators += formatOperator('cm', matrix) + formatPaperLines(page)
     for (const image of images) {
       const resourceName = `image${image.assetId}`
@@ -98,10 +110,11 @@ export function createPageWriter(
       context.obj({
         Type: 'Page',
         Parent: pageTreeRef,
-        MediaBox: mediaBox,
+        MediaBox: transformBox([0, 0, page.width + page.marginWidth, page.height], matrix),
         Rotate: view.rotation,
         Resources: { XObject: xObjects, ExtGState: INK_GRAPHICS_STATES },
         Contents: contents,
+        Annots: annotationRefs,
         ...background?.entries,
       })
     )

@@ -1,4 +1,4 @@
-import { concatTransformationMatrix, PDFDocument, pushGraphicsState } from '@cantoo/pdf-lib'
+import { concatTransformationMatrix, PDFDocument, pushGraphicsState, rgb } from '@cantoo/pdf-lib'
 import { describe, expect, it } from 'vitest'
 import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
 import { renameNote } from '@/features/notes/api/renameNote'
@@ -87,6 +87,28 @@ describe('exportPdf', () => {
 
     const [{ raster }] = await exportPages(session)
     expect(measureBoundsError(raster, RED, [48, 58, 52, 62])).toBeLessThan(1)
+  })
+
+  it('shows ink above an opaque form field', async () => {
+    const source = await PDFDocument.create()
+    const options = {
+      x: 20,
+      y: 150,
+      width: 100,
+      height: 30,
+      backgroundColor: rgb(1, 0, 1),
+      borderWidth: 0,
+    }
+    source
+      .getForm()
+      .createTextField('name')
+      .addToPage(source.addPage([200, 200]), options)
+    const { session } = await createSessionWithPdf(await source.save())
+    drawOnPage(session, 0, [[50, 35]])
+
+    const [{ raster }] = await exportPages(session)
+    expect(getPixelColor(raster, 50, 35)).toEqual(RED)
+    expect(measureBoundsError(raster, MAGENTA, [20, 20, 120, 50])).toBeLessThan(1)
   })
 
   it('leaves black text dark under the highlighter, and pen ink opaque above it', async () => {

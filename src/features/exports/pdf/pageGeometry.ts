@@ -3,7 +3,7 @@ import type { Page } from '@/types/entities'
 /** In PDF user space, whose y axis points up. */
 export type PageBox = [minX: number, minY: number, maxX: number, maxY: number]
 
-type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number]
+export type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number]
 
 /** The part of PDF user space that a viewer displays. */
 export interface PageView {
@@ -12,14 +12,8 @@ export interface PageView {
   rotation: number
 }
 
-export interface PageGeometry {
-  /** Maps the note's page coordinates to PDF user space. */
-  matrix: Matrix
-  /** The crop box, extended by the writing margin. */
-  mediaBox: PageBox
-}
-
-function getPageMatrix(page: Page, { cropBox, rotation }: PageView): Matrix {
+/** Maps the note's page coordinates to PDF user space. */
+export function getPageMatrix(page: Page, { cropBox, rotation }: PageView): Matrix {
   const [minX, minY, maxX, maxY] = cropBox
   // Differs from 1 where the renderer rounded the page size or applied the page's UserUnit.
   const scaleX = (rotation % 180 === 0 ? maxX - minX : maxY - minY) / page.width
@@ -36,14 +30,29 @@ function getPageMatrix(page: Page, { cropBox, rotation }: PageView): Matrix {
   }
 }
 
-export function getPageGeometry(page: Page, view: PageView): PageGeometry {
-  const matrix = getPageMatrix(page, view)
-  const [a, b, c, d, x, y] = matrix
-  const width = page.width + page.marginWidth
-  const endX = x + a * width + c * page.height
-  const endY = y + b * width + d * page.height
-  return {
-    matrix,
-    mediaBox: [Math.min(x, endX), Math.min(y, endY), Math.max(x, endX), Math.max(y, endY)],
-  }
+export function hasArea([minX, minY, maxX, maxY]: PageBox): boolean {
+  return maxX > minX && maxY > minY
+}
+
+export function intersectBoxes(first: PageBox, second: PageBox): PageBox | null {
+  const box: PageBox = [
+    Math.max(first[0], second[0]),
+    Math.max(first[1], second[1]),
+    Math.min(first[2], second[2]),
+    Math.min(first[3], second[3]),
+  ]
+  return hasArea(box) ? box : null
+}
+
+/** Returns the bounds of the transformed box. */
+export function transformBox(
+  [minX, minY, maxX, maxY]: PageBox,
+  [a, b, c, d, x, y]: Matrix
+): PageBox {
+  return [
+    x + Math.min(a * minX, a * maxX) + Math.min(c * minY, c * maxY),
+    y + Math.min(b * minX, b * maxX) + Math.min(d * minY, d * maxY),
+    x + Math.max(a * minX, a * maxX) + Math.max(c * minY, c * maxY),
+    y + Math.max(b * minX, b * maxX) + Math.max(d * minY, d * maxY),
+  ]
 }

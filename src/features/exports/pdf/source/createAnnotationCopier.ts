@@ -11,6 +11,7 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib'
 import type { ObjectCopier } from './createObjectCopier'
+import { findOpaqueAppearance, type Appearance } from './findOpaqueAppearance'
 import { lookupElements, lookupEntries, lookupPath } from './pdfObjects'
 
 /** Entries that lead to other pages, to their form fields, or to scripts. */
@@ -26,6 +27,11 @@ const OMITTED_KEYS = [
   'PA',
   'StructParent',
 ]
+
+export interface CopiedAnnotation {
+  dictionary: PDFDict
+  opaqueAppearance: Appearance | null
+}
 
 interface AnnotationCopierOptions {
   catalog: PDFCatalog
@@ -65,7 +71,7 @@ export function createAnnotationCopier({
   target,
   copyObject,
   targetPageRefs,
-}: AnnotationCopierOptions): (page: PDFPageLeaf) => PDFRef[] {
+}: AnnotationCopierOptions): (page: PDFPageLeaf) => CopiedAnnotation[] {
   const namedDestinations = collectNamedDestinations(catalog)
 
   function copyDestination(link: PDFDict): PDFArray | null {
@@ -85,7 +91,7 @@ export function createAnnotationCopier({
     return destination && target.obj({ S: 'GoTo', D: destination })
   }
 
-  function copyAnnotation(annotation: PDFObject | undefined): PDFRef[] {
+  function copyAnnotation(annotation: PDFObject | undefined): CopiedAnnotation[] {
     const subtype = lookupPath(annotation, 'Subtype')
     if (!(annotation instanceof PDFDict) || subtype === PDFName.of('Popup')) return []
     const copy = PDFDict.withContext(target)
@@ -97,7 +103,9 @@ export function createAnnotationCopier({
     for (const [key, value] of annotation.entries()) {
       if (!OMITTED_KEYS.includes(key.decodeText())) copy.set(key, copyObject(value))
     }
-    return [target.register(copy)]
+    const appearance = findOpaqueAppearance(annotation)
+    const opaqueAppearance = appearance && { ...appearance, form: copyObject(appearance.form) }
+    return [{ dictionary: copy, opaqueAppearance }]
   }
 
   return (page) => lookupElements(lookupPath(page, 'Annots')).flatMap(copyAnnotation)

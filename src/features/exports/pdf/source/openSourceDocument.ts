@@ -4,7 +4,6 @@ import {
   PDFArray,
   PDFDocument,
   PDFName,
-  PDFNumber,
   typedArrayFor,
   type PDFContext,
   type PDFObject,
@@ -12,10 +11,17 @@ import {
   type PDFRawStream,
   type PDFRef,
 } from '@cantoo/pdf-lib'
-import type { PageBox, PageView } from '../pageGeometry'
-import { createAnnotationCopier } from './createAnnotationCopier'
+import { intersectBoxes, type PageBox, type PageView } from '../pageGeometry'
+import { createAnnotationCopier, type CopiedAnnotation } from './createAnnotationCopier'
 import { createObjectCopier } from './createObjectCopier'
-import { decodeStream, isStream, lookupElements, lookupPath } from './pdfObjects'
+import {
+  decodeStream,
+  isStream,
+  lookupElements,
+  lookupPath,
+  readBox,
+  readNumber,
+} from './pdfObjects'
 
 /** What viewers assume for a page without a valid media box. */
 const LETTER_BOX: PageBox = [0, 0, 612, 792]
@@ -24,8 +30,9 @@ const LETTER_BOX: PageBox = [0, 0, 612, 792]
 export interface CopiedPage extends PageView {
   /** A form XObject that draws the page's content, clipped to `cropBox`. */
   form: PDFRef
+  annotations: CopiedAnnotation[]
   /** Entries for the exported page's dictionary. */
-  entries: Record<string, PDFObject | PDFObject[] | undefined>
+  entries: Record<string, PDFObject | undefined>
 }
 
 export interface SourceDocument {
@@ -39,32 +46,12 @@ function lookupInherited(page: PDFPageLeaf, key: string): PDFObject | undefined 
   return page.context.lookup(page.getInheritableAttribute(PDFName.of(key)))
 }
 
-function hasArea([minX, minY, maxX, maxY]: PageBox): boolean {
-  return maxX > minX && maxY > minY
-}
-
-function readBox(page: PDFPageLeaf, key: string): PageBox | null {
-  const [x1, y1, x2, y2] = lookupElements(lookupInherited(page, key)).map((coordinate) =>
-    coordinate instanceof PDFNumber ? coordinate.asNumber() : NaN
-  )
-  // A rectangle can be given by any two opposite corners.
-  const box: PageBox = [Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2)]
-  return hasArea(box) ? box : null
-}
-
 function readPageView(page: PDFPageLeaf): PageView {
-  const mediaBox = readBox(page, 'MediaBox') ?? LETTER_BOX
-  const cropBox = readBox(page, 'CropBox') ?? mediaBox
-  const intersection: PageBox = [
-    Math.max(mediaBox[0], cropBox[0]),
-    Math.max(mediaBox[1], cropBox[1]),
-    Math.min(mediaBox[2], cropBox[2]),
-    Math.min(mediaBox[3], cropBox[3]),
-  ]
-  const rotate = lookupInherited(page, 'Rotate')
-  const degrees = rotate instanceof PDFNumber ? rotate.asNumber() : 0
+  const mediaBox = readBox(lookupInherited(page, 'MediaBox')) ?? LETTER_BOX
+  const cropBox = readBox(lookupInherited(page, 'CropBox')) ?? mediaBox
+  const degrees = readNumber(lookupInherited(page, 'Rotate'))
   return {
-    cropBox: hasArea(intersection) ? intersection : mediaBox,
+    cropBox: intersectBoxes(cropBox, mediaBox) ?? mediaBox,
     rotation: degrees % 90 === 0 ? ((degrees % 360) + 360) % 360 : 0,
   }
 }
@@ -136,7 +123,8 @@ export async function openSourceDocument(
       return {
         ...view,
         form: target.register(copyObject(convertPageToForm(page, view.cropBox))),
-        entries: { Group, UserUnit, Annots: copyAnnotations(page) },
+        annotations: copyAnnotations(page),
+        entries: { Group, UserUnit },
       }
     },
   }
