@@ -3,6 +3,8 @@
 /* The shell stands for the operating system, so it is neutral and shares no tokens with the app. */
 :root {
   color-scheme: light dark;
+  /* A horizontal drag would otherwise navigate back. */
+  overscroll-behavior: none;
   --shell-surface: light-dark(#ffffff, #232326);
   --shell-fill: light-dark(#f1f1f3, #37373c);
   --shell-border: light-dark(#d8d8dd, #48484f);
@@ -20,7 +22,6 @@ body {
   height: 100dvh;
   margin: 0;
   overflow: hidden;
-  overscroll-behavior: none;
 }
 
 #app {
