@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Idea } from '../types'
+import { reuseUnchangedIdeas } from '../utils/compareIdeas'
 
 /**
  * Returns the note's ideas by recording, then by time. It runs for each new idea while the user
@@ -36,8 +37,9 @@ export function useIdeas(): UseQueryResult<Idea[]> {
   return useQuery({
     queryKey: ['ideas', noteId],
     queryFn: () => listIdeas(runtime, noteId),
-    // Comparing thousands of ideas costs more than rendering the few that are visible.
-    structuralSharing: false,
+    // The default, a deep comparison, is too slow for thousands of ideas without a JIT.
+    structuralSharing: (previous, next) =>
+      reuseUnchangedIdeas((previous ?? []) as Idea[], next as Idea[]),
     gcTime: 0,
   })
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { PopoverMenu } from '@/components/PopoverMenu'
@@ -8,6 +8,7 @@ import { MIN_TOUCH_TARGET, radii } from '@/theme/tokens'
 import { formatDuration } from '@/utils/formatDuration'
 import { playIdea } from '../api/playIdea'
 import type { Idea } from '../types'
+import { areClusterPropsEqual } from '../utils/compareIdeas'
 import { describeIdea } from '../utils/describeIdea'
 import { ClusterRows } from './ClusterRows'
 import { MarkerGlyph } from './MarkerGlyph'
@@ -19,7 +20,11 @@ interface IdeaMarkerProps {
   style?: StyleProp<ViewStyle>
 }
 
-export function IdeaMarker({ ideas, testID, style }: IdeaMarkerProps): ReactElement {
+export const IdeaMarker = memo(function IdeaMarker({
+  ideas,
+  testID,
+  style,
+}: IdeaMarkerProps): ReactElement {
   const { t } = useTranslation()
   const session = useNoteSession()
   const [firstIdea] = ideas
@@ -56,7 +61,7 @@ export function IdeaMarker({ ideas, testID, style }: IdeaMarkerProps): ReactElem
       )}
     </PopoverMenu>
   )
-}
+}, areClusterPropsEqual)
 
 const styles = StyleSheet.create({
   marker: {

@@ -12,6 +12,7 @@ import { MIN_TOUCH_TARGET } from '@/theme/tokens'
 import { useIdeas } from '../api/listIdeas'
 import type { Idea } from '../types'
 import { clusterIdeas } from '../utils/clusterIdeas'
+import { areClusterPropsEqual } from '../utils/compareIdeas'
 import { IdeaMarker } from './IdeaMarker'
 
 /** Centres a marker just inside the page's left edge, where it covers the least writing area. */
@@ -68,11 +69,20 @@ const PageMarkers = memo(function PageMarkers({
     .filter((idea) => idea.pageId === pageId && idea.ideaIndex !== null)
     .sort((first, second) => first.y - second.y)
   return clusterIdeas(pageIdeas, (idea) => idea.y, MIN_TOUCH_TARGET / zoom).map((cluster) => (
-    <PageAnchor key={cluster[0].key} pageId={pageId} x={0} y={cluster[0].y} offset={MARKER_OFFSET}>
-      <IdeaMarker ideas={cluster} testID="page-marker" style={isInert && styles.inert} />
-    </PageAnchor>
+    <PageMarker key={cluster[0].key} ideas={cluster} isInert={isInert} />
   ))
 })
+
+const PageMarker = memo(function PageMarker({
+  ideas,
+  isInert,
+}: Pick<PageMarkersProps, 'ideas' | 'isInert'>): ReactElement {
+  return (
+    <PageAnchor pageId={ideas[0].pageId} x={0} y={ideas[0].y} offset={MARKER_OFFSET}>
+      <IdeaMarker ideas={ideas} testID="page-marker" style={isInert && styles.inert} />
+    </PageAnchor>
+  )
+}, areClusterPropsEqual)
 
 const styles = StyleSheet.create({
   interactive: { pointerEvents: 'box-none' },

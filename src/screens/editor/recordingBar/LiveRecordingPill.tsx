@@ -9,9 +9,11 @@ import { getLock, isContentHidden } from '@/features/lock/stores/lock'
 import { CaptureStatus } from '@/features/recordings/components/CaptureStatus'
 import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
 import { getRecorder } from '@/features/recordings/stores/recorder'
+import { useSetting } from '@/features/settings/hooks/useSetting'
 import { useRuntime } from '@/runtime/useRuntime'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { radii, spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/useIsCompact'
 import { getBarVisibility } from './barVisibility'
 
 /** Shows an open recording wherever its bar is not visible. It has no note content, so it can show above the Lock screen. */
@@ -20,6 +22,8 @@ export function LiveRecordingPill(): ReactElement | null {
   const styles = useStyles()
   const runtime = useRuntime()
   const recorder = getRecorder(runtime)
+  const isCompact = useIsCompact()
+  const isLeftHanded = useSetting((settings) => settings.isLeftHanded)
   const pressGuard = usePressGuard()
   const noteId = useRecorderState(({ openRecording }) => openRecording?.noteId)
   const isPaused = useRecorderState(({ status }) => status === 'paused')
@@ -32,7 +36,7 @@ export function LiveRecordingPill(): ReactElement | null {
         role="group"
         aria-label={t('recording.inProgress')}
         testID="live-recording-pill"
-        style={styles.pill}
+        style={[styles.pill, isCompact && (isLeftHanded ? styles.atLeft : styles.atRight)]}
       >
         <View style={styles.status}>
           <CaptureStatus />
@@ -69,6 +73,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.dangerTint,
     boxShadow: `0 2px 12px ${colors.shadow}`,
   },
+  // On a narrow screen, the centre would overlap the canvas's page indicator.
+  atLeft: { alignSelf: 'flex-start' },
+  atRight: { alignSelf: 'flex-end' },
   status: { paddingLeft: spacing.lg, paddingRight: spacing.md },
   button: { borderRadius: radii.pill },
 }))

@@ -21,9 +21,12 @@ export function useScrubGesture({ trackRef, isEnabled, onScrub }: ScrubGestureOp
 } {
   const isPressAllowed = use(PressGuardContext)
   const startPageX = useRef<number | null>(null)
+  const lastPageX = useRef<number | null>(null)
   const [isScrubbing, setIsScrubbing] = useState(false)
 
   function scrubToTouch({ nativeEvent: { pageX } }: GestureResponderEvent): void {
+    if (pageX === lastPageX.current) return
+    lastPageX.current = pageX
     trackRef.current?.measure((_x, _y, width, _height, trackPageX) =>
       onScrub(clampNumber((pageX - trackPageX) / width, 0, 1))
     )
@@ -49,10 +52,14 @@ export function useScrubGesture({ trackRef, isEnabled, onScrub }: ScrubGestureOp
       onResponderTerminationRequest: () => false,
       onResponderGrant(event) {
         setIsScrubbing(true)
+        lastPageX.current = null
         scrubToTouch(event)
       },
       onResponderMove: scrubToTouch,
-      onResponderRelease: () => setIsScrubbing(false),
+      onResponderRelease(event) {
+        setIsScrubbing(false)
+        scrubToTouch(event)
+      },
       onResponderTerminate: () => setIsScrubbing(false),
     },
   }
