@@ -41,7 +41,6 @@
         <service
             android:name=".recorder.RecordingService"
             android:exported="false"
-            android:foregroundServiceType="microphone"
-            android:stopWithTask="true" />
+            android:foregroundServiceType="microphone" />
     </application>
 </manifest>
