@@ -28,6 +28,11 @@ const REQUIREMENTS: [path: string, description: string, pattern: RegExp][] = [
     /foregroundServiceType="microphone"/,
   ],
   [
+    'android/app/src/main/AndroidManifest.xml',
+    'the removal of the emoji font download',
+    /EmojiCompatInitializer"\s+tools:node="remove"/,
+  ],
+  [
     'ios/Inkcue/AppDelegate.swift',
     'the URL loading block',
     /#if !DEBUG\s+NetworkBlocker\.install\(\)/,

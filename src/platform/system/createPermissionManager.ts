@@ -3,7 +3,7 @@ import type { PermissionManager } from '@/services/PermissionManager'
 
 type Permissions = Pick<
   typeof import('react-native-permissions'),
-  'check' | 'openSettings' | 'request'
+  'check' | 'openSettings' | 'request' | 'requestNotifications'
 >
 
 export function createPermissionManager(
@@ -19,8 +19,12 @@ export function createPermissionManager(
       if (status === 'denied') return 'undetermined'
       return status === 'granted' ? 'granted' : 'denied'
     },
-    requestMicrophonePermission: async () =>
-      (await permissions.request(microphone)) === 'granted' ? 'granted' : 'denied',
+    async requestMicrophonePermission() {
+      if ((await permissions.request(microphone)) !== 'granted') return 'denied'
+      // From Android 13, the recording notification is hidden without this permission. Capture does not need it.
+      if (systemName === 'android') await permissions.requestNotifications().catch(() => undefined)
+      return 'granted'
+    },
     openSystemSettings: () => permissions.openSettings('application'),
   }
 }

@@ -1,8 +1,13 @@
 import type Share from 'react-native-share'
+import type { AppLifecycle } from '@/services/AppLifecycle'
 import type { ShareSheet } from '@/services/ShareSheet'
 import type { Sandbox } from '../storage/createSandbox'
 
-export function createShareSheet(share: Pick<typeof Share, 'open'>, sandbox: Sandbox): ShareSheet {
+export function createShareSheet(
+  share: Pick<typeof Share, 'open'>,
+  sandbox: Sandbox,
+  systemName: AppLifecycle['systemName']
+): ShareSheet {
   return {
     async shareFile(path, mimeType) {
       const result = await share.open({
@@ -10,7 +15,8 @@ export function createShareSheet(share: Pick<typeof Share, 'open'>, sandbox: San
         type: mimeType,
         failOnCancel: false,
       })
-      return result.success ? 'shared' : 'cancelled'
+      // On Android, `success` is the target's result code. Many targets set none and still read the file later.
+      return result.success || systemName === 'android' ? 'shared' : 'cancelled'
     },
   }
 }
