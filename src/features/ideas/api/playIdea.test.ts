@@ -32,6 +32,10 @@ test.each([
   { cause: 'playback reaches the end', endPlayback: (audio) => audio.advanceTime(4000) },
   { cause: 'playback is paused', endPlayback: (audio) => audio.player.pausePlayback() },
   { cause: 'the pen goes down', endPlayback: (audio) => audio.drawLine(100, 500) },
+  {
+    cause: 'the app becomes inactive',
+    endPlayback: (audio) => audio.services.appLifecycle.setAppState('inactive'),
+  },
   { cause: 'the note is closed', endPlayback: (audio) => audio.unbindAudio() },
   {
     cause: 'the user leaves the app',

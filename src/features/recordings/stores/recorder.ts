@@ -129,8 +129,9 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
 
   runtime.onDispose(
     services.appLifecycle.subscribeToAppState((appState) => {
-      // Outside the app, nothing shows that the recording is paused.
-      if (appState === 'background') resumeAfterPlayback()
+      // Outside the app, nothing shows that the recording is paused. iOS reports `inactive` first,
+      // and can refuse to start the microphone once the app is in the background.
+      if (appState !== 'active') resumeAfterPlayback()
     })
   )
   runtime.onDispose(() => {
@@ -160,6 +161,7 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
       await stopCapture()
       await waitForFinalization()
     },
+    enqueueFinalization,
     waitForFinalization,
     /** Returns null unless the open recording belongs to `noteId`. While paused, the offset is that of the pause. */
     getAudioPosition(noteId: number, monotonicTimeMs: number): AudioPosition | null {
