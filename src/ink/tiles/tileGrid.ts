@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   type SkCanvas,
@@ -6,7 +7,7 @@ import {
   type SkPaint,
 } from '@shopify/react-native-skia'
 import type { Bounds } from '@/types/geometry'
-import { convertToRectangle } from '../rendering/skiaResources'
+import { convertToRectangle, getImageRectangle } from '../rendering/skiaResources'
 
 /** An area of a page and the resolution of its image. */
 export interface TileCell {
@@ -111,12 +112,16 @@ export function drawTilePatch(
   bounds: Bounds,
   paint: SkPaint
 ): void {
-  const destination = convertToRectangle(bounds)
-  const source = {
-    x: (bounds.minX - cell.bounds.minX) * cell.scale,
-    y: (bounds.minY - cell.bounds.minY) * cell.scale,
-    width: destination.width * cell.scale,
-    height: destination.height * cell.scale,
+  const source = getImageRectangle(image)
+  const destination = {
+    x: cell.bounds.minX,
+    y: cell.bounds.minY,
+    width: source.width / cell.scale,
+    height: source.height / cell.scale,
   }
+  // A source subrectangle would need another shader, which Skia compiles in the first zoomed frame.
+  canvas.save()
+  canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
   canvas.drawImageRectOptions(image, source, destination, FilterMode.Linear, MipmapMode.None, paint)
+  canvas.restore()
 }

@@ -85,9 +85,14 @@ export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promis
   const pageContents = getPageContents(runtime)
   /** Least recently rendered first. */
   let drafts: Draft[] = []
+  /** A page that is loaded again can differ from its draft, although no change was reported. */
+  const draftsByContent = new WeakMap<PageContent, Draft>()
 
-  function getDraft(page: Page): Draft {
-    const draft = drafts.find((candidate) => isSamePaper(candidate.page, page)) ?? createDraft(page)
+  function getDraft(page: Page, content: PageContent): Draft {
+    const previous = draftsByContent.get(content)
+    const isReusable = previous && drafts.includes(previous) && isSamePaper(previous.page, page)
+    const draft = isReusable ? previous : createDraft(page)
+    draftsByContent.set(content, draft)
     drafts = [...drafts.filter((other) => other !== draft), draft]
     if (drafts.length > MAX_DRAFT_COUNT) drafts.shift()?.surface.dispose()
     return draft
@@ -123,7 +128,7 @@ export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promis
     const images: PageImages = { pdfImage: null, itemImages: new Map() }
     try {
       const content = await pageContents.loadPage(page.id)
-      const draft = getDraft(page)
+      const draft = getDraft(page, content)
       images.pdfImage = await loadPdfImage(draft)
       const dirtyAreas = draft.dirtyAreas.splice(0)
       const pageBounds = getPageBounds(page)
