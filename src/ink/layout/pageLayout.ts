@@ -3,7 +3,7 @@ import type { Rectangle, Size } from '@/types/geometry'
 import { findLastIndexAtOrBefore } from '@/utils/findLastIndexAtOrBefore'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 
-export const PAGE_GAP = 24
+const PAGE_GAP = 24
 
 /** A page's writable area in document coordinates. */
 export interface PageFrame extends Rectangle {

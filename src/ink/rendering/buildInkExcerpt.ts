@@ -10,8 +10,8 @@ import { buildOutline } from './strokeOutline'
 
 const MAX_STROKE_COUNT = 60
 
-/** Strokes that would shrink the excerpt below this scale are left out. */
-const MIN_LEGIBLE_SCALE = 0.4
+/** Of the scale that fits the largest stroke. A second line of writing would need less, and is left out. */
+const MIN_SCALE_FRACTION = 0.55
 
 /** Pixels for each point of the excerpt on a tablet. */
 const PIXEL_RATIO = 2
@@ -41,10 +41,10 @@ function selectLeadingStrokes(strokes: readonly Stroke[], size: Size): Stroke[] 
       (first, second) => getStartOffsetMs(first) - getStartOffsetMs(second) || first.id - second.id
     )
     .slice(0, MAX_STROKE_COUNT)
+  const minScale =
+    MIN_SCALE_FRACTION * Math.min(...candidates.map((stroke) => getFittingScale(stroke, size)))
   const overflowIndex = candidates.findIndex(
-    (_, index) =>
-      index > 0 &&
-      getFittingScale(mergeBounds(candidates.slice(0, index + 1)), size) < MIN_LEGIBLE_SCALE
+    (_, index) => getFittingScale(mergeBounds(candidates.slice(0, index + 1)), size) < minScale
   )
   return overflowIndex < 0 ? candidates : candidates.slice(0, overflowIndex)
 }

@@ -4,7 +4,7 @@ export interface CacheEntry {
 }
 
 /** Entries of one type and owner. The cache can evict them whenever they are not pinned. */
-export interface CacheGroup<Entry extends CacheEntry> {
+interface CacheGroup<Entry extends CacheEntry> {
   getEntry(key: string, createEntry: () => Entry): Entry
   listEntries(): Entry[]
   /** Disposes the entries that satisfy `predicate`, or all of them. */

@@ -37,7 +37,7 @@ export interface PlanOptions {
   space: SceneSpace
 }
 
-export interface PlannedResource {
+interface PlannedResource {
   resource: RasterRequest['resource']
   view: PageView
   isVisible: boolean
