@@ -2,7 +2,7 @@ import { ImageFormat, Skia } from '@shopify/react-native-skia'
 import type { PdfRenderRequest } from '@/services/PdfRenderer'
 
 /** The uniform colour of every rendered region. */
-export const FAKE_PDF_COLOR = '#E0F0E0'
+const FAKE_PDF_COLOR = '#E0F0E0'
 
 /** Parses documents with pdf.js. Rendering fills the region with `FAKE_PDF_COLOR`. */
 export function createFakePdfRenderer(fileStore) {

@@ -3,7 +3,7 @@ import { getNoteLayout } from '@/features/notes/session/noteLayout'
 import { findPageIndex, getPageList } from './pageList'
 
 /** Scrolling through a deck writes once, after it has stopped. */
-export const LAST_PAGE_SAVE_DELAY_MS = 500
+const LAST_PAGE_SAVE_DELAY_MS = 500
 
 /** Keeps the note's `lastPageIndex` at the current page until the session closes. */
 export function trackLastPageIndex(session: NoteSession): void {

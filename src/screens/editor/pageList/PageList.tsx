@@ -51,7 +51,8 @@ export function PageList({ panelWidth, onPageSelected }: PageListProps): ReactEl
       data={data}
       keyExtractor={(page) => String(page.id)}
       getItemLayout={(_, index) => rowLayouts[index]}
-      initialNumToRender={6}
+      // Initial rows stay mounted, and their thumbnails would be rendered before the visible ones.
+      initialNumToRender={1}
       windowSize={3}
       viewabilityConfig={VIEWABILITY_CONFIG}
       // The full height lets the list scroll to a row before the rows above it have been rendered.

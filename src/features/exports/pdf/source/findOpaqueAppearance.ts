@@ -4,7 +4,9 @@ import { lookupElements, lookupPath, readBox, readNumber } from './pdfObjects'
 
 /** Annotation types that can hide what lies below them. */
 const OPAQUE_SUBTYPES = new Set<PDFObject | undefined>(
-  ['Widget', 'FreeText', 'Stamp', 'Square', 'Circle', 'Polygon'].map(PDFName.of)
+  ['Widget', 'FreeText', 'Stamp', 'Square', 'Circle', 'Polygon', 'PolyLine', 'Line', 'Ink'].map(
+    PDFName.of
+  )
 )
 
 /** Hidden, NoRotate and NoView, which page content cannot reproduce. */
