@@ -7,7 +7,8 @@ const FRAME_SAMPLE_COUNT = FRAME_DURATION_MS * SAMPLES_PER_MS
 /** Kept on each side of speech, for quiet consonants. */
 const PADDING_FRAME_COUNT = 5
 const NOISE_FLOOR_PERCENTILE = 0.1
-const NOISE_MARGIN_DECIBELS = 10
+/** A distant speaker can be only 8 dB above the noise floor. */
+const NOISE_MARGIN_DECIBELS = 4
 const MIN_THRESHOLD_DECIBELS = -60
 /** The threshold stays this far below the loudest frame, whatever the noise floor. */
 const SPEECH_RANGE_DECIBELS = { min: 20, max: 35 }
