@@ -18,7 +18,7 @@ export interface DeveloperApi {
   setConditions(conditions: Partial<DeviceConditions>): void
   /** Interrupts the recorder and the player, as an incoming call does. */
   interruptAudio(): void
-  /** Calls the default export of a `*.page.ts` file with the runtime and `input`. */
+  /** In a build of mode `test`, calls the default export of a `*.page.ts` file with the runtime and `input`. */
   runPageModule(modulePath: string, input?: unknown): Promise<unknown>
 }
 

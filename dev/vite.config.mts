@@ -76,7 +76,10 @@ export default defineConfig(({ mode }) => {
       reportCompressedSize: false,
       // The preview is served from loopback, where chunk size costs nothing.
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes: { '.js': 'jsx' as const } },
+      rolldownOptions: {
+        moduleTypes: { '.js': 'jsx' as const },
+        checks: { bundlerTimings: false },
+      },
     },
   }
 })

@@ -9,6 +9,8 @@ export async function startPreviewServer({ isMinified = true } = {}) {
   const deleteOutput = () => rm(outputDirectory, { recursive: true })
   const config = {
     configFile: path.resolve('dev/vite.config.mts'),
+    // A production build that also has the page modules.
+    mode: 'test',
     logLevel: 'error' as const,
     build: { outDir: outputDirectory, minify: isMinified },
     preview: { port: 0 },
