@@ -97,6 +97,7 @@ describe('importDocument', () => {
     ['is empty', async () => new Uint8Array()],
     ["isn't a PDF", async () => Buffer.from('PK slides.pptx')],
     ['is damaged', async () => (await createSlideDeck(3)).slice(0, 300)],
+    ['is damaged.', () => createPdf([{}, { size: [600, 2_000_000] }])],
     ['needs a password', () => createEncryptedPdf({ userPassword: 'user' })],
     ['has more than 500 pages', () => createPdf(Array(501).fill({}))],
   ])('adds nothing and gives the cause if the file %s', async (cause, createBytes) => {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { prefetchRecordings } from '@/features/recordings/api/listRecordings'
 import type { EditorParams } from '@/navigation/types'
 import { useRuntime } from '@/runtime/useRuntime'
 import { closeNote } from '@/workflows/closeNote'
@@ -17,13 +18,20 @@ export function useOpenNote(params: EditorParams): OpenNote {
   const runtime = useRuntime()
   const [session, setSession] = useState<NoteSession | null>(null)
   const [hasFailed, setHasFailed] = useState(false)
-  const startOpening = useEffectEvent(() => openNote(runtime, params))
+  const startOpening = useEffectEvent(async () => {
+    // Recordings decide the toolbar's height and the open panels, so the page is laid out only once.
+    await prefetchRecordings(runtime, params.noteId)
+    return openNote(runtime, params)
+  })
 
   useEffect(() => {
     if (hasFailed) return
     const opening = startOpening()
     opening.then(setSession, () => setHasFailed(true))
-    return () => void opening.then(closeNote, () => undefined)
+    return () => {
+      setSession(null)
+      void opening.then(closeNote, () => undefined)
+    }
   }, [params.noteId, hasFailed])
 
   return {

@@ -1,12 +1,13 @@
 import { buildAssetInsert } from '@/database/assets'
 import { createAssetPath } from '@/database/filePaths'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { getSessionRegistry } from '@/features/notes/session/sessionRegistry'
 import { isPageEmpty } from '@/features/pages/api/isPageEmpty'
 import { commitPageSplice } from '@/features/pages/commands/splicePages'
 import { findPageIndex, getPageList } from '@/features/pages/stores/pageList'
 import type { FilePath } from '@/services/FileStore'
 import type { Page } from '@/types/entities'
-import { throwIfAborted, type OperationOptions } from '@/utils/cancellation'
+import { CancellationError, throwIfAborted, type OperationOptions } from '@/utils/cancellation'
 import { getWritingMarginWidth, hasWritingMargin } from '../utils/writingMargin'
 import { readPdfPageSizes } from './readPdfPageSizes'
 
@@ -43,6 +44,10 @@ export async function importPdf(
     await fileStore.moveFile(sourcePath, filePath)
     const replacesPages = await hasOnlyEmptyPage(session)
     throwIfAborted(signal)
+    // The user can leave the note while the picker copies the file.
+    if (!getSessionRegistry(session.runtime).openSessions.has(session)) {
+      throw new CancellationError()
+    }
 
     const { pages, currentPageId } = getPageList(session).store.getState()
     const hasMargin = hasWritingMargin(pages)

@@ -7,6 +7,9 @@ export const MAX_IMPORT_PAGE_COUNT = 500
 /** Viewers accept a `%PDF-` header anywhere in this many leading bytes. */
 const HEADER_BYTE_COUNT = 1024
 
+/** In points. The stroke codec can represent every position on such a page. */
+const PAGE_SIDE_RANGE = { min: 1, max: 1_000_000 }
+
 export class InvalidDocumentError extends Error {
   override readonly name = 'InvalidDocumentError'
   readonly reason: 'empty' | 'notPdf' | 'corrupt' | 'passwordProtected' | 'tooManyPages'
@@ -15,6 +18,10 @@ export class InvalidDocumentError extends Error {
     super(message)
     this.reason = reason
   }
+}
+
+function isSideInRange(length: number): boolean {
+  return length >= PAGE_SIDE_RANGE.min && length <= PAGE_SIDE_RANGE.max
 }
 
 /** Returns the displayed size of each page. Rejects with `InvalidDocumentError` if the file cannot be imported. */
@@ -42,10 +49,13 @@ export async function readPdfPageSizes(
   if (pageSizes.length === 0)
     throw new InvalidDocumentError('empty', `path ${path} has pageCount 0`)
   const invalidIndex = pageSizes.findIndex(
-    ({ width, height }) => !(width > 0 && height > 0 && Number.isFinite(width * height))
+    ({ width, height }) => !(isSideInRange(width) && isSideInRange(height))
   )
   if (invalidIndex >= 0) {
-    throw new InvalidDocumentError('corrupt', `pageIndex ${invalidIndex} has no positive size`)
+    throw new InvalidDocumentError(
+      'corrupt',
+      `pageIndex ${invalidIndex} has a side outside PAGE_SIDE_RANGE`
+    )
   }
   return pageSizes
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query'
 import type { Runtime } from '@/runtime/Runtime'
 import { useRuntime } from '@/runtime/useRuntime'
 import type { Recording } from '../types'
@@ -48,10 +48,18 @@ export async function findRecording(
   return recording ?? null
 }
 
-export function useRecordings(noteId: number): UseQueryResult<Recording[]> {
-  const runtime = useRuntime()
-  return useQuery({
+function getRecordingsQuery(runtime: Runtime, noteId: number): FetchQueryOptions<Recording[]> {
+  return {
     queryKey: ['recordings', 'list', noteId],
     queryFn: () => listRecordings(runtime, noteId),
-  })
+  }
+}
+
+/** Lets the first render of `useRecordings` have its data. */
+export function prefetchRecordings(runtime: Runtime, noteId: number): Promise<void> {
+  return runtime.queryClient.prefetchQuery(getRecordingsQuery(runtime, noteId))
+}
+
+export function useRecordings(noteId: number): UseQueryResult<Recording[]> {
+  return useQuery(getRecordingsQuery(useRuntime(), noteId))
 }
