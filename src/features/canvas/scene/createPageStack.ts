@@ -18,7 +18,7 @@ import {
 import { convertToPageBounds, drawInFrame, type SceneSpace } from './sceneGeometry'
 
 /** Distances around the view, in view points. Tiles are rasterized within the first. */
-const PREFETCH_MARGIN = 256
+const PREFETCH_MARGIN = 112
 
 /** The UI thread can scroll this far into the recorded scene while JavaScript is busy. */
 const SCENE_MARGIN = 1200
@@ -31,7 +31,7 @@ export interface PlanOptions {
   /** In document coordinates. */
   visibleBounds: Bounds
   zoom: number
-  /** The area to rasterize around. It stays behind `visibleBounds` while the user zooms. */
+  /** The area to rasterize around. It leads `visibleBounds` in a scroll and stays behind in a zoom. */
   rasterBounds: Bounds
   rasterZoom: number
   space: SceneSpace

@@ -1,5 +1,5 @@
 import { getVisibleBounds } from '@/ink/layout/viewportGeometry'
-import type { Size } from '@/types/geometry'
+import type { Bounds, Size } from '@/types/geometry'
 import type { Viewport } from '../stores/viewport'
 import type { PlanOptions } from './createPageStack'
 import { snapToPixel } from './sceneGeometry'
@@ -9,6 +9,9 @@ const ZOOM_SETTLE_DELAY_MS = 120
 
 /** They are also rasterized during a zoom gesture, each time it has scaled them by this factor. */
 const MAX_STRETCH_FACTOR = 2.5
+
+/** Tiles are rasterized this many view points farther in the direction of scrolling. */
+const SCROLL_LOOKAHEAD = 256
 
 /** Decides where, and at which scale, the pages are rasterized as the viewport moves. */
 export interface RasterWindow {
@@ -39,6 +42,7 @@ export function createRasterWindow(
 ): RasterWindow {
   let options: PlanOptions | null = null
   let lastZoom = 0
+  let scrollDirection = 0
   let isZoomSettled = true
   let settleTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -56,6 +60,19 @@ export function createRasterWindow(
     }, ZOOM_SETTLE_DELAY_MS)
   }
 
+  function extendAhead(bounds: Bounds, zoom: number): Bounds {
+    scrollDirection =
+      options?.zoom === zoom
+        ? Math.sign(bounds.minY - options.visibleBounds.minY) || scrollDirection
+        : 0
+    const lookahead = (scrollDirection * SCROLL_LOOKAHEAD) / zoom
+    return {
+      ...bounds,
+      minY: bounds.minY + Math.min(0, lookahead),
+      maxY: bounds.maxY + Math.max(0, lookahead),
+    }
+  }
+
   function canStretch({ rasterZoom }: PlanOptions, zoom: number): boolean {
     if (isZoomSettled || zoom === rasterZoom) return false
     return Math.max(zoom / rasterZoom, rasterZoom / zoom) < MAX_STRETCH_FACTOR
@@ -69,11 +86,12 @@ export function createRasterWindow(
       const transform = viewport.getTransform()
       const { zoom } = transform
       const visibleBounds = getVisibleBounds(transform, viewSize)
+      const leadingBounds = extendAhead(visibleBounds, zoom)
       trackZoom(zoom)
       const { rasterZoom, rasterBounds } =
         options?.layout === layout && canStretch(options, zoom)
           ? options
-          : { rasterZoom: zoom, rasterBounds: visibleBounds }
+          : { rasterZoom: zoom, rasterBounds: leadingBounds }
       const scale = rasterZoom * pixelRatio
       const space = { scale, origin: snapToPixel({ x: 0, y: visibleBounds.minY }, scale) }
       options = { layout, visibleBounds, zoom, rasterBounds, rasterZoom, space }

@@ -22,7 +22,10 @@ import { getSceneStatus, isSnapshotLoading, type SceneStatus } from './sceneStat
 
 const MAX_CACHE_BYTE_COUNT = 160 * 2 ** 20
 
-/** After the view has moved this many view points, tiles are requested and the pages are recorded again. */
+/**
+ * After the view has moved this many view points, tiles are requested and the pages are recorded
+ * again. They must stay below the page stack's `PREFETCH_MARGIN` and `SCENE_MARGIN`.
+ */
 const REPLAN_DISTANCE = 96
 const RERECORD_DISTANCE = 384
 

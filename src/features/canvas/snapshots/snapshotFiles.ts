@@ -5,7 +5,9 @@ import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath } from '@/services/FileStore'
 import type { Page } from '@/types/entities'
 
-function getPageDirectory(page: Page): FilePath {
+type PageKey = Pick<Page, 'id' | 'noteId'>
+
+function getPageDirectory(page: PageKey): FilePath {
   return `${getSnapshotDirectory(page.noteId)}/${page.id}`
 }
 
@@ -37,7 +39,7 @@ export async function readSnapshotPath(runtime: Runtime, page: Page): Promise<Fi
   return `${getPageDirectory(page)}/${revision}-${page.background}-${Math.round(page.marginWidth)}.jpg`
 }
 
-export function deletePageSnapshots({ services }: Runtime, page: Page): Promise<void> {
+export function deletePageSnapshots({ services }: Runtime, page: PageKey): Promise<void> {
   return services.fileStore.deletePath(getPageDirectory(page))
 }
 
