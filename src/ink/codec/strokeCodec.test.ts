@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { quantizeSamples } from '../../../test/fixtures/createInkNote'
+import { getFuzzRunCount } from '../../../test/support/getFuzzRunCount'
 import {
   decodeStrokePoints,
   decodeStrokePolyline,
@@ -187,7 +188,7 @@ describe('damaged input', () => {
     })
     fc.assert(property, {
       seed: 7,
-      numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 10_000),
+      numRuns: getFuzzRunCount(10_000),
       // The largest coordinate that a header can hold.
       examples: [[Uint8Array.of(1, 1, 254, 255, 255, 127, 0, 0)]],
     })

@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { createPopulatedNote } from '../../../../test/fixtures/createPopulatedNote'
 import { createTestRuntime } from '../../../../test/support/createTestRuntime'
+import { getFuzzRunCount } from '../../../../test/support/getFuzzRunCount'
 import { writeBackupEntries } from '../api/writeBackupEntries'
 import { BackupError } from '../BackupError'
 import { decodeChunk } from './chunkCodec'
@@ -35,11 +36,12 @@ function parseOrReject(parseText) {
   }
 }
 
-test('a mutated manifest or chunk gives safe values or a BackupError', async () => {
+test('fuzzed manifests and chunks give safe values or a BackupError', async () => {
   const { runtime, services } = await createTestRuntime()
   await createPopulatedNote(runtime)
   await writeBackupEntries(runtime, null, 'temporary', {})
   const manifestText = await services.fileStore.readText('temporary/manifest.json')
+  const runCount = getFuzzRunCount(1000)
 
   fc.assert(
     fc.property(createMutationArbitrary(manifestText), (text) => {
@@ -47,11 +49,12 @@ test('a mutated manifest or chunk gives safe values or a BackupError', async () 
         parseOrReject(() => parseManifest(text))?.notes.flatMap((note) => note.assets) ?? []
       return assets.every(({ entry, extension }) => /^\d+\.\w+$/.test(`${entry}.${extension}`))
     }),
-    { seed: 3, numRuns: 1000 }
+    { seed: 3, numRuns: runCount }
   )
 
   const ids = { assets: [7, 8, 9], pages: [7, 8, 9], recordings: [7] }
-  for (const { entry, table } of parseManifest(manifestText).notes[0].chunks) {
+  const { chunks } = parseManifest(manifestText).notes[0]
+  for (const { entry, table } of chunks) {
     fc.assert(
       fc.property(
         createMutationArbitrary(await services.fileStore.readText(`temporary/${entry}`)),
@@ -64,7 +67,7 @@ test('a mutated manifest or chunk gives safe values or a BackupError', async () 
           )
         }
       ),
-      { seed: 3, numRuns: 150 }
+      { seed: 3, numRuns: Math.ceil(runCount / chunks.length) }
     )
   }
 })

@@ -14,6 +14,7 @@ import {
   createTestTranscript,
   createTimedWords,
 } from '../../../../test/support/createTestTranscript'
+import { getFuzzRunCount } from '../../../../test/support/getFuzzRunCount'
 import { parseQuery } from '../utils/parseQuery'
 import { readGroup } from './readGroup'
 import { searchLibrary } from './searchLibrary'
@@ -270,7 +271,7 @@ describe('properties', () => {
     )
   })
 
-  test('any text is a valid query, and finds the note that has it as its title', async () => {
+  test('fuzzed text is a valid query, and finds the note that has it as its title', async () => {
     const { runtime } = await createTestRuntime()
     const { noteId } = await createSearchableNote(runtime, {})
     const unit = fc.oneof(
@@ -297,7 +298,7 @@ describe('properties', () => {
         const shownTitles = matches.map(({ snippet }) => snippet.map((part) => part.text).join(''))
         expect(shownTitles).toEqual(parseQuery(title).length > 0 ? [title] : [])
       }),
-      { seed: 4, numRuns: 400 }
+      { seed: 4, numRuns: getFuzzRunCount(400) }
     )
   })
 })
