@@ -6,7 +6,7 @@ import { createSerialQueue } from '@/utils/createSerialQueue'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 import { classifyStorageFailure, type StorageFailure } from './classifyStorageFailure'
 import type { QueryTopic } from './QueryTopic'
-import { compileStatement, type Statement } from './statements'
+import { compileStatement, createStatement, type Statement } from './statements'
 
 export const WRITE_RETRY_DELAY_MS = 2000
 
@@ -35,6 +35,8 @@ export interface WriteQueue {
   commitBatch(statements: readonly Statement[], options?: BatchOptions): Promise<void>
   /** Attempts the waiting batches now. Resolves to whether all of them have settled. */
   flushWrites(): Promise<boolean>
+  /** Like `flushWrites`, but rejects with the storage failure if batches still wait. */
+  requireSavedWrites(): Promise<void>
   /** No batch commits while `readRows` runs, so its reads see one state. It must not await a write. */
   readSnapshot<Result>(readRows: () => Promise<Result>): Promise<Result>
   /** Cancels the retry timer. */
@@ -110,18 +112,21 @@ export function createWriteQueue(connection: SqlDatabase): WriteQueue {
     drainCompletion = drainQueue()
   }
 
+  function commitBatch(statements: readonly Statement[], options?: BatchOptions): Promise<void> {
+    if (statements.length === 0) return Promise.resolve()
+    return new Promise((resolve, reject) => {
+      batches.push({ ...options, statements: statements.map(compileStatement), resolve, reject })
+      startDrain()
+    })
+  }
+
   return {
     writeStatus,
     readSnapshot: runExclusively,
     subscribeToCommits: commits.addListener,
     stopRetries: () => clearTimeout(retryTimer),
-    commitBatch(statements, options) {
-      if (statements.length === 0) return Promise.resolve()
-      return new Promise((resolve, reject) => {
-        batches.push({ ...options, statements: statements.map(compileStatement), resolve, reject })
-        startDrain()
-      })
-    },
+    commitBatch,
+    requireSavedWrites: () => commitBatch([createStatement('SELECT 1')], { mode: 'once' }),
     async flushWrites() {
       startDrain()
       await drainCompletion

@@ -241,6 +241,41 @@ test.each(['cancelled', 'killed'])(
   }
 )
 
+test('a backup omits the notes of a restore that could not be rolled back', async () => {
+  const bytes = await saveBackup((await createLibrary()).runtime)
+  const { runtime, services } = await createLibrary()
+  function fillDisk({ title, fraction }) {
+    if (title === 'Restoring…' && fraction >= 0.2) services.disk.isFull = true
+  }
+  await expect(restoreFromBytes(runtime, bytes, { onProgress: fillDisk })).rejects.toThrow('full')
+  services.disk.isFull = false
+  expect((await dumpLibrary(services)).notes).toHaveLength(3)
+
+  const target = await createTestRuntime()
+  const summary = await restoreFromBytes(target.runtime, await saveBackup(runtime))
+  expect(summary.addedCount).toBe(2)
+})
+
+test('a recording that is open in the backup is restored as finished', async () => {
+  const { runtime } = await createLibrary()
+  const { query, commitBatch } = runtime.database
+  await commitBatch([query.updateTable('recordings').set({ state: 'paused' })])
+  const target = await createTestRuntime()
+  await restoreFromBytes(target.runtime, await saveBackup(runtime))
+  const { recordings } = await dumpLibrary(target.services)
+  expect(recordings.map((recording) => recording.state)).toEqual(['finished', 'finished'])
+})
+
+test('a backup behind writes that wait on an I/O error reports that error, not a full disk', async () => {
+  const { runtime, services } = await createLibrary()
+  const { query, commitBatch } = runtime.database
+  services.disk.beforeWrite = () => {
+    throw new Error('disk I/O error')
+  }
+  void commitBatch([query.deleteFrom('strokes')])
+  await expect(saveBackup(runtime)).rejects.toThrow('disk I/O error')
+})
+
 test('only a saved backup of the whole library sets the date of the last backup', async () => {
   const { runtime, services, noteIds } = await createLibrary()
   const getLastBackupAt = () => getSettings(runtime).store.getState().lastBackupAt

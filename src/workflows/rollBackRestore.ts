@@ -1,23 +1,17 @@
 import { deleteUnreferencedAssets } from '@/database/assets'
+import { selectIncompleteNoteIds } from '@/features/backups/api/selectIncompleteNoteIds'
 import type { Runtime } from '@/runtime/Runtime'
 import { deleteNotes } from './deleteNote'
 
 /** Deletes what an unfinished restore added, except notes edited since and notebooks that still have notes. */
 export async function rollBackRestore(runtime: Runtime): Promise<void> {
   const { query } = runtime.database
-  const journalRows = await query
-    .selectFrom('restore_journal as journal')
-    .leftJoin('notes', (join) =>
-      join
-        .onRef('notes.id', '=', 'journal.note_id')
-        .onRef('notes.modified_at', '=', 'journal.modified_at')
-    )
-    .select('notes.id')
-    .execute()
-  if (journalRows.length === 0) return
+  if (!(await query.selectFrom('restore_journal').selectAll().limit(1).executeTakeFirst())) return
+
+  const notes = await selectIncompleteNoteIds(runtime.database).execute()
   await deleteNotes(
     runtime,
-    journalRows.flatMap((row) => row.id ?? []),
+    notes.map((note) => note.id),
     [
       query
         .deleteFrom('notebooks')

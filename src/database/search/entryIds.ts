@@ -14,7 +14,7 @@ export const TITLE_GROUP_ID = 0
 /** The index row of a transcript segment starts with this many tokens of the previous segment. */
 export const SEGMENT_OVERLAP_TOKEN_COUNT = 4
 
-const SEGMENT_KEY_COUNT = 2 ** 18
+export const MAX_SEGMENT_COUNT = 2 ** 18
 const LABEL_KEY_OFFSET = 2 ** 40
 const PAGE_KEY_OFFSET = 2 * 2 ** 40
 const SEGMENT_KEY_OFFSET = 3 * 2 ** 40
@@ -29,5 +29,5 @@ export function getPageEntryKey(pageId: number): number {
 
 /** Consecutive segments have consecutive keys, which the index triggers rely on. */
 export function getSegmentEntryKey(recordingId: number, segmentIndex: number): number {
-  return SEGMENT_KEY_OFFSET + recordingId * SEGMENT_KEY_COUNT + segmentIndex
+  return SEGMENT_KEY_OFFSET + recordingId * MAX_SEGMENT_COUNT + segmentIndex
 }

@@ -7,11 +7,10 @@ import {
 import { appendStrokePoint, createStrokePoints } from '../codec/strokePoints'
 import { transformBox } from '../geometry/orientedBox'
 import type { Transform } from '../geometry/transform'
-import type { PageItems, Stroke } from '../model/pageItems'
+import { MAX_STROKE_WIDTH, type PageItems, type Stroke } from '../model/pageItems'
 import { buildStrokeGeometry, getPaintedBounds } from '../model/strokeGeometry'
 
 const MIN_STROKE_WIDTH = 0.05
-const MAX_STROKE_WIDTH = 200
 
 function translateStroke(stroke: Stroke, deltaX: number, deltaY: number): Stroke {
   return {

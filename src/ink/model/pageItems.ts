@@ -14,6 +14,9 @@ export interface PageItem {
   readonly audioOffsetMs: number | null
 }
 
+export const INK_COLOR_PATTERN = /^#[0-9a-f]{6}$/i
+export const MAX_STROKE_WIDTH = 200
+
 export interface StrokeStyle {
   readonly tool: InkTool
   /** `#RRGGBB`. */

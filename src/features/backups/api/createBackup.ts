@@ -6,7 +6,6 @@ import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSettings } from '@/features/settings/stores/settings'
 import type { Runtime } from '@/runtime/Runtime'
 import type { ArchiveRequest } from '@/services/Archiver'
-import { StorageFullError } from '@/services/StorageFullError'
 import { scaleProgress } from '@/utils/cancellation'
 import type { OperationRunner } from '@/utils/OperationRunner'
 import { BackupError } from '../BackupError'
@@ -36,8 +35,7 @@ async function writeArchive(
   if (status !== 'idle')
     throw new BackupError({ reason: 'recordingOpen' }, `The recorder has status ${status}`)
   await recorder.waitForFinalization()
-  if (!(await database.flushWrites()))
-    throw new StorageFullError('The write queue has waiting batches')
+  await database.requireSavedWrites()
 
   const assets =
     noteId === null

@@ -81,6 +81,8 @@ export async function insertRestoredNote(
     for (const row of rows) {
       row.id = database.allocateId(table)
       if (table === 'pages') row.page_index = ids.pages.length
+      // No recorder would ever close it.
+      if (row.state === 'recording' || row.state === 'paused') row.state = 'finished'
       if (table === 'pages' || table === 'recordings') {
         row.note_id = noteId
         ids[table].push(row.id)

@@ -10,6 +10,7 @@ import {
   type Manifest,
 } from '../format/manifest'
 import { readNoteContent } from './readNoteContent'
+import { selectIncompleteNoteIds } from './selectIncompleteNoteIds'
 
 /** Writes the files of a backup of one note, or of the library if `noteId` is null. Use it inside `readSnapshot`. */
 export async function writeBackupEntries(
@@ -22,6 +23,8 @@ export async function writeBackupEntries(
     .selectFrom('notes')
     .select(['id', 'notebook_id', ...NOTE_COLUMNS])
     .$if(noteId !== null, (query) => query.where('id', '=', noteId))
+    // After a failed rollback such a note is incomplete, and would make the whole backup unrestorable.
+    .$if(noteId === null, (query) => query.where('id', 'not in', selectIncompleteNoteIds(database)))
     .orderBy('id')
     .execute()
   const notebooks = await database.query

@@ -21,7 +21,7 @@ function createEncoder(
   encoding: ColumnEncoding,
   ids: ReferencedIds
 ): (row: SqlRow) => unknown {
-  if (encoding === 'value') return (row) => row[column]
+  if (typeof encoding === 'function') return (row) => row[column]
   if (encoding === 'bytes') return (row) => fromByteArray(row[column] as Uint8Array)
   const indexesById = new Map<SqlValue, number>(ids[encoding].map((id, index) => [id, index]))
   return (row) => indexesById.get(row[column]) ?? null
@@ -39,20 +39,24 @@ export function encodeChunk(
   return JSON.stringify(rows.map((row) => encoders.map((encodeValue) => encodeValue(row))))
 }
 
-function decodeValue(value: unknown, encoding: ColumnEncoding, ids: ReferencedIds): SqlValue {
+function decodeValue(
+  value: unknown,
+  column: string,
+  encoding: ColumnEncoding,
+  ids: ReferencedIds
+): SqlValue {
   if (value === null) return null
-  if (encoding === 'value') {
-    if (typeof value === 'string' || (typeof value === 'number' && Number.isFinite(value)))
-      return value
+  if (typeof encoding === 'function') {
+    if (encoding(value)) return value as SqlValue
   } else if (encoding === 'bytes') {
     if (typeof value === 'string') return toByteArray(value)
   } else if (typeof value === 'number' && value in ids[encoding]) {
     return ids[encoding][value]
   }
-  throw new Error(`A value of type ${typeof value} is invalid for encoding ${encoding}`)
+  throw new Error(`column ${column} has an invalid value of type ${typeof value}`)
 }
 
-/** Checks the structure and the references. SQLite's strict tables check types and ranges on insertion. */
+/** Checks the structure, the ranges and the references. SQLite checks its own constraints on insertion. */
 export function decodeChunk(table: ContentTable, chunk: string, ids: ReferencedIds): SqlRow[] {
   const columns = listColumns(table)
   try {
@@ -62,7 +66,7 @@ export function decodeChunk(table: ContentTable, chunk: string, ids: ReferencedI
       }
       const row: SqlRow = {}
       columns.forEach(
-        (column, index) => (row[column[0]] = decodeValue(values[index], column[1], ids))
+        (column, index) => (row[column[0]] = decodeValue(values[index], column[0], column[1], ids))
       )
       return row
     })

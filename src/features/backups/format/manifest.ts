@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { BackupError, createDamageError } from '../BackupError'
 import { CONTENT_TABLES } from './tableFormats'
+import { MAX_TIME_MS } from './valueRules'
 
 export const MANIFEST_ENTRY = 'manifest.json'
 export const BACKUP_FORMAT = 'inkcue-backup'
@@ -9,8 +10,7 @@ export const BACKUP_VERSION = 1
 /** Zip does not encrypt entry names, so they are plain numbers. The pattern also excludes every path. */
 const entrySchema = z.string().regex(/^\d{1,12}$/)
 const flagSchema = z.literal([0, 1]).nullable()
-/** The range of a JavaScript `Date`. */
-const timeSchema = z.int().min(-8.64e15).max(8.64e15)
+const timeSchema = z.int().min(-MAX_TIME_MS).max(MAX_TIME_MS)
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() })
 

@@ -8,7 +8,7 @@ import { getWritingMarginWidth } from '../utils/writingMargin'
 async function listPageIdsWithMarginContent({ runtime, noteId }: NoteSession): Promise<number[]> {
   const { database } = runtime
   // Rejects while writes wait for storage, since they can hold such content.
-  await database.commitBatch([createStatement('SELECT 1')], { mode: 'once' })
+  await database.requireSavedWrites()
   const { rows } = await sql<{ id: number }>`
     SELECT id FROM pages WHERE note_id = ${noteId} AND margin_width > 0 AND (
       EXISTS (SELECT 1 FROM strokes WHERE page_id = pages.id AND max_x > pages.width) OR

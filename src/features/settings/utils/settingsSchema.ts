@@ -1,6 +1,10 @@
 import { z } from 'zod'
+import { INK_COLOR_PATTERN, MAX_STROKE_WIDTH } from '@/ink/model/pageItems'
 
-const inkStyleSchema = z.object({ color: z.string(), width: z.number().positive() })
+const inkStyleSchema = z.object({
+  color: z.string().regex(INK_COLOR_PATTERN),
+  width: z.number().positive().max(MAX_STROKE_WIDTH),
+})
 
 /** An invalid preference falls back to its default. `appLockEnabled` has no fallback, so damage cannot turn the lock off. */
 export const settingsSchema = z.object({
