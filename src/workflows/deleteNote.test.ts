@@ -244,6 +244,27 @@ describe('on a full disk', () => {
     expect(await findTraces('secret')).toEqual([])
   })
 
+  test('a deletion that stops between its steps leaves every remaining segment indexed', async () => {
+    const { runtime, services, executeSql, createFullNote } = await createDeletionFixture()
+    const { recordingId } = await createFullNote('kept', { wordCount: 1500 })
+    const listSegments = (table) =>
+      executeSql(
+        `SELECT DISTINCT segment_index FROM ${table} WHERE recording_id NOT NULL ORDER BY 1`
+      )
+    const initialSegments = await listSegments('transcript_words')
+    let batchCount = 0
+    // Two attempts at one transaction fail, then one step of strokes and one of segments commit.
+    services.disk.beforeWrite = (operation) => {
+      if (operation === 'executeBatch') services.disk.isFull = ![3, 4].includes(++batchCount)
+    }
+    await expect(deleteRecording(runtime, recordingId)).rejects.toThrow(StorageFullError)
+
+    const segments = await listSegments('transcript_words')
+    expect(segments.length).toBeLessThan(initialSegments.length)
+    expect(segments).toEqual(initialSegments.slice(0, segments.length))
+    expect(await listSegments('search_entries')).toEqual(segments)
+  })
+
   test('a deletion for which no space can be freed rejects and removes nothing', async () => {
     const { runtime, services, createFullNote, countRows } = await createDeletionFixture()
     const { noteId } = await createFullNote('kept')

@@ -6,8 +6,10 @@ import type { FilePath } from '@/services/FileStore'
 export interface BulkChange {
   /** A `SELECT` of the ids of the rows that have not been changed yet. */
   rowIds: RawBuilder<unknown>
-  /** The `DELETE` or `UPDATE`, without a `WHERE` clause. */
-  change: RawBuilder<unknown>
+  /** The changes for this many of those rows fit in the space of the reserve file. */
+  stepRowCount: number
+  /** Takes `rowIds` or a prefix of it. A step can be the last, so each leaves the tables consistent. */
+  buildChanges: (rowIds: RawBuilder<unknown>) => RawBuilder<unknown>[]
 }
 
 export interface DeletionPlan {

@@ -5,6 +5,9 @@ import { selectJsonValues } from '@/database/selectJsonValues'
 import type { FilePath } from '@/services/FileStore'
 import type { BulkChange, DeletionPlan } from '../types'
 
+const STEP_STROKE_COUNT = 250
+const STEP_SEGMENT_COUNT = 15
+
 export function listNoteDirectories(noteId: number): FilePath[] {
   return [getSnapshotDirectory(noteId), getNoteTemporaryDirectory(noteId)]
 }
@@ -27,9 +30,10 @@ export async function planNoteDeletion(
     bulkChanges: [
       {
         rowIds: sql`SELECT id FROM strokes WHERE page_id IN ${pageIds}`,
-        change: sql`DELETE FROM strokes`,
+        stepRowCount: STEP_STROKE_COUNT,
+        buildChanges: (rowIds) => [sql`DELETE FROM strokes WHERE id IN (${rowIds})`],
       },
-      ...listTranscriptChanges(recordingIds),
+      planTranscriptDeletion(recordingIds),
     ],
     statements: [
       query.deleteFrom('notes').where('id', 'in', noteIds),
@@ -50,10 +54,14 @@ export function planRecordingDeletion(
     bulkChanges: [
       {
         rowIds: sql`SELECT id FROM strokes WHERE recording_id = ${id}`,
-        change: sql`UPDATE strokes
-          SET recording_id = NULL, audio_offset_ms = NULL, idea_index = NULL, is_idea_start = 0`,
+        stepRowCount: STEP_STROKE_COUNT,
+        buildChanges: (rowIds) => [
+          sql`UPDATE strokes
+          SET recording_id = NULL, audio_offset_ms = NULL, idea_index = NULL, is_idea_start = 0
+          WHERE id IN (${rowIds})`,
+        ],
       },
-      ...listTranscriptChanges(sql`(${id})`),
+      planTranscriptDeletion(sql`(${id})`),
     ],
     statements: [
       query
@@ -68,9 +76,15 @@ export function planRecordingDeletion(
   }
 }
 
-function listTranscriptChanges(recordingIds: RawBuilder<unknown>): BulkChange[] {
-  return ['search_entries', 'transcript_words'].map((table) => ({
-    rowIds: sql`SELECT id FROM ${sql.table(table)} WHERE recording_id IN ${recordingIds}`,
-    change: sql`DELETE FROM ${sql.table(table)}`,
-  }))
+/** Deletes whole segments with their entries, last first, since an index row repeats words of the previous segment. */
+function planTranscriptDeletion(recordingIds: RawBuilder<unknown>): BulkChange {
+  return {
+    rowIds: sql`SELECT id FROM search_entries WHERE recording_id IN ${recordingIds} ORDER BY id DESC`,
+    stepRowCount: STEP_SEGMENT_COUNT,
+    buildChanges: (rowIds) => [
+      sql`DELETE FROM transcript_words WHERE (recording_id, segment_index) IN
+        (SELECT recording_id, segment_index FROM search_entries WHERE id IN (${rowIds}))`,
+      sql`DELETE FROM search_entries WHERE id IN (${rowIds})`,
+    ],
+  }
 }

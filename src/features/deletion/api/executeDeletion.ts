@@ -10,13 +10,13 @@ import { getPurger } from '../stores/purger'
 import type { BulkChange, DeletionPlan } from '../types'
 import { commitDeletionBatch } from './commitDeletionBatch'
 
-/** The pages of this many strokes or words fit in the space of the reserve file. */
-const STEP_ROW_COUNT = 250
-
 const TOPICS: QueryTopic[] = ['notebooks', 'notes', 'recordings', 'ideas', 'transcripts', 'search']
 
-function buildBulkStatement({ query }: Database, { change, rowIds }: BulkChange): Statement {
-  return sql`${change} WHERE id IN (${rowIds})`.compile(query)
+function buildBulkStatements(
+  { query }: Database,
+  { buildChanges, rowIds }: BulkChange
+): Statement[] {
+  return buildChanges(rowIds).map((change) => change.compile(query))
 }
 
 function buildAssetDeletion({ query }: Database, assetIds: readonly number[]): Statement {
@@ -37,15 +37,16 @@ async function listAssetPaths(
   return assets.map((asset) => asset.file_path)
 }
 
-async function applyChangeInSteps(runtime: Runtime, { change, rowIds }: BulkChange): Promise<void> {
+async function applyChangeInSteps(runtime: Runtime, change: BulkChange): Promise<void> {
   const { database } = runtime
-  const step = buildBulkStatement(database, {
-    change,
-    rowIds: sql`${rowIds} LIMIT ${STEP_ROW_COUNT}`,
+  const { rowIds, stepRowCount } = change
+  const step = buildBulkStatements(database, {
+    ...change,
+    rowIds: sql`${rowIds} LIMIT ${stepRowCount}`,
   })
   const remainingRowQuery = sql`SELECT 1 WHERE EXISTS (${rowIds})`
   while ((await remainingRowQuery.execute(database.query)).rows.length > 0) {
-    await commitDeletionBatch(runtime, [step])
+    await commitDeletionBatch(runtime, step)
   }
 }
 
@@ -53,7 +54,7 @@ async function applyChangeInSteps(runtime: Runtime, { change, rowIds }: BulkChan
 async function deleteRows(runtime: Runtime, plan: DeletionPlan): Promise<void> {
   const { database } = runtime
   const statements = [
-    ...plan.bulkChanges.map((change) => buildBulkStatement(database, change)),
+    ...plan.bulkChanges.flatMap((change) => buildBulkStatements(database, change)),
     ...plan.statements,
     buildAssetDeletion(database, plan.assetIds),
   ]
