@@ -2,6 +2,7 @@ import { deleteOrphanedFiles, deleteUnreferencedAssets } from '@/database/assets
 import { recoverInterruptedRecordings } from '@/features/recordings/api/recoverInterruptedRecordings'
 import type { Runtime } from '@/runtime/Runtime'
 import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
+import { deleteOrphanedSnapshots } from './deleteOrphanedSnapshots'
 import { rollBackRestore } from './rollBackRestore'
 
 /**
@@ -14,10 +15,12 @@ export async function runStartupRecovery(runtime: Runtime): Promise<void> {
   const steps = [
     // First, since it can free the space that the other steps need.
     () => fileStore.deletePath(TEMPORARY_DIRECTORY),
-    () => recoverInterruptedRecordings(runtime),
     () => rollBackRestore(runtime),
     () => deleteUnreferencedAssets(database, fileStore),
     () => deleteOrphanedFiles(database, fileStore),
+    () => deleteOrphanedSnapshots(runtime),
+    // Last, since it goes on in the background and writes files before their rows.
+    () => recoverInterruptedRecordings(runtime),
   ]
   for (const runStep of steps) await runStep().catch(notices.reportError)
 }

@@ -4,6 +4,7 @@ import { pageTables } from './version1/pageTables'
 import { recordingTables } from './version1/recordingTables'
 import { restoreTables } from './version1/restoreTables'
 import { searchTables } from './version1/searchTables'
+import { snapshotTables } from './version1/snapshotTables'
 import { transcriptTables } from './version1/transcriptTables'
 
 /** SQL statements, one in each string, that run in one transaction. */
@@ -19,5 +20,6 @@ export const MIGRATIONS: readonly Migration[] = [
     ...transcriptTables,
     ...searchTables,
     ...restoreTables,
+    ...snapshotTables,
   ],
 ]

@@ -2,16 +2,19 @@ import { describe, expect, test } from 'vitest'
 import { WRITE_RETRY_DELAY_MS } from '@/database/createWriteQueue'
 import { getPlayer } from '@/features/playback/stores/player'
 import { runStartupRecovery } from '@/workflows/runStartupRecovery'
+import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { createTestRuntime } from '../../../../test/support/createTestRuntime'
 import { FILE_GROWTH_TIMEOUT_MS } from '../utils/createStorageMonitor'
 import { MIN_FREE_BYTE_COUNT } from '../utils/recordingLimits'
+import { getRecorder } from './recorder'
 
 async function killAndRelaunch({ runtime, services }) {
   services.audioEngine.killProcess()
   runtime.dispose()
   const relaunched = await createTestRuntime(services)
   await runStartupRecovery(relaunched.runtime)
+  await getRecorder(relaunched.runtime).waitForFinalization()
   return relaunched.runtime
 }
 
@@ -104,6 +107,22 @@ describe('launch recovery', () => {
       expect(getPlayer(runtime).getPositionMs()).toBe(9500)
     }
   )
+
+  test('the launch does not wait for the finalization of a recovered recording', async () => {
+    const { runtime, services, engine, recordFor, advanceTime, listRecordings } =
+      await createAudioTestSession()
+    await recordFor(10_000)
+    engine.killProcess()
+    runtime.dispose()
+    const { finalizeRecording } = engine
+    engine.finalizeRecording = (...paths) =>
+      waitForDuration(30_000).then(() => finalizeRecording(...paths))
+
+    await runStartupRecovery((await createTestRuntime(services)).runtime)
+    expect(await listRecordings()).toMatchObject([{ state: 'recording' }])
+    await advanceTime(30_000)
+    expect(await listRecordings()).toMatchObject([{ state: 'finished', durationMs: 10_000 }])
+  })
 
   test('a kill before any audio leaves nothing', async () => {
     const audio = await createAudioTestSession()
