@@ -32,6 +32,13 @@ describe('createAudioEngine', () => {
     expect(events).toEqual([{ type: 'interrupted' }])
   })
 
+  it('rejects a start that is interrupted before it resolves', async () => {
+    const { startRecorder } = audio.sound
+    audio.sound.startRecorder = (path) => startRecorder(path).then(audio.interruptAudio)
+    await expect(audio.engine.startRecording(CAPTURE_PATH)).rejects.toThrow('Capture ended')
+    expect(audio.recorderLifecycle.isCapturing).toBe(false)
+  })
+
   it('reports no progress after a failed sync', async () => {
     await audio.engine.startRecording(CAPTURE_PATH)
     audio.failCapture('fsync failed')
@@ -54,6 +61,14 @@ describe('createAudioEngine', () => {
     expect(await audio.engine.finalizeRecording(CAPTURE_PATH, OUTPUT_PATH)).toEqual({
       durationMs: 0,
     })
+  })
+
+  it('rejects a remux that copies no frame of a file that has one', async () => {
+    await audio.fileStore.writeBytes(CAPTURE_PATH, ADTS_FRAME)
+    audio.recorderLifecycle.finalizeRecording = async () => 0
+    await expect(audio.engine.finalizeRecording(CAPTURE_PATH, OUTPUT_PATH)).rejects.toThrow(
+      'No frame'
+    )
   })
 
   it('keeps only the capture file when the remux fails', async () => {

@@ -41,6 +41,8 @@ export function createAudioEngine(
         const durationMs = await sandbox.runWrite(outputPath, (output) =>
           recorderLifecycle.finalizeRecording(input, output)
         )
+        // The caller deletes a capture file whose duration is 0.
+        if (durationMs === 0) throw new Error(`No frame of capturePath ${capturePath} was copied`)
         return { durationMs: Math.round(durationMs) }
       } catch (error) {
         await sandbox.deletePath(outputPath)

@@ -60,6 +60,8 @@ export function createAudioRecorder(
           // The patch sets the format, because iOS release builds can corrupt these options.
           await sound.startRecorder(absolutePath, undefined, true)
         })
+        // Android starts a silenced recorder during a call, and can report that before the start resolves.
+        if (state === 'closed') throw new Error('Capture ended before startRecorder resolved')
       } catch (error) {
         await stopRecording()
         throw error
