@@ -53,9 +53,11 @@ describe('createSpeechRecognizer', () => {
     expect(transcriber.requests).toEqual([{ filePath: FILE_PATH, language: systemTag }])
   })
 
-  it('recognizes the rest of a range after a silence ended the session', async () => {
+  it.each([
+    ['a no-speech error', { domain: 'kAFAssistantErrorDomain', code: 1110 }],
+    ['a final result', undefined],
+  ])('recognizes the rest of a range after %s ended the session', async (_cause, error) => {
     const { transcriber, recognizer } = createDeviceRecognizer('ios')
-    const error = { domain: 'kAFAssistantErrorDomain', code: 1110 }
     transcriber.recognizeRange = vi
       .fn()
       .mockResolvedValueOnce({
@@ -93,15 +95,13 @@ describe('createSpeechRecognizer', () => {
   it('does not continue a session that ended before it read any audio', async () => {
     const { transcriber, recognizer } = createDeviceRecognizer('ios')
     const error = { domain: 'kAFAssistantErrorDomain', code: 1110 }
-    transcriber.recognizeRange = vi
-      .fn()
-      .mockResolvedValue({
-        utterances: [],
-        decodedStartMs: 0,
-        writtenMs: 2048,
-        fileDurationMs: 60_000,
-        error,
-      })
+    transcriber.recognizeRange = vi.fn().mockResolvedValue({
+      utterances: [],
+      decodedStartMs: 0,
+      writtenMs: 2048,
+      fileDurationMs: 60_000,
+      error,
+    })
     expect(await recognizer.recognizeRange(REQUEST)).toMatchObject({ writtenMs: 2048 })
     expect(transcriber.recognizeRange).toHaveBeenCalledOnce()
   })

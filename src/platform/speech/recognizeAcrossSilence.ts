@@ -16,14 +16,14 @@ function shiftWord(
   }
 }
 
-/** A recognizer can end its session at a long silence. This gives the rest of the range to a new session. */
+/** A recognizer can end its session at a long silence, with a no-speech error or a final result. This gives the rest of the range to a new session. */
 export async function recognizeAcrossSilence(
   startMs: number,
   durationMs: number,
   recognizePart: (startMs: number, durationMs: number) => Promise<NativeRecognitionResult>
 ): Promise<NativeRecognitionResult> {
   const first = await recognizePart(startMs, durationMs)
-  if (!first.error || classifyRecognitionError(first.error) !== 'noSpeech') return first
+  if (first.error && classifyRecognitionError(first.error) !== 'noSpeech') return first
 
   const endMs = Math.min(startMs + durationMs, first.fileDurationMs)
   const writtenEndMs = first.decodedStartMs + first.writtenMs
