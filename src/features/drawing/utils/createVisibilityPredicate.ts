@@ -5,10 +5,8 @@ import { isItemVisible, NO_FILTER } from '@/ink/rendering/inkFilter'
 
 /** Returns a predicate for the items that Replay shows at this moment. */
 export function createVisibilityPredicate(session: NoteSession): (item: PageItem) => boolean {
-  const player = getPlayer(session.runtime)
-  const { noteId, recordingId, isReplayEnabled } = player.store.getState()
-  if (!isReplayEnabled || noteId !== session.noteId || recordingId === null) return () => true
-  const replayPosition = { recordingId, audioOffsetMs: player.getPositionMs() }
+  const replayPosition = getPlayer(session.runtime).getReplayPosition(session.noteId)
+  if (!replayPosition) return () => true
   const filter = { ...NO_FILTER, replayPosition }
   return (item) => isItemVisible(filter, item)
 }

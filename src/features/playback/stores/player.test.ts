@@ -162,3 +162,47 @@ describe('selection', () => {
     expect(player.store.getState()).toMatchObject({ isReplayEnabled: false, isPlaying: false })
   })
 })
+
+describe('during a slow finalization', () => {
+  async function createFinalizingSession() {
+    const audio = await createRecordedSession()
+    const { finalizeRecording } = audio.engine
+    audio.engine.finalizeRecording = async (...paths) => {
+      await new Promise((resolve) => setTimeout(resolve, 30_000))
+      return finalizeRecording(...paths)
+    }
+    await audio.recordFor(2000)
+    await audio.recorder.stopCapture()
+    return audio
+  }
+
+  test('other recordings, the open one included, play at once', async () => {
+    const { player, recorder, engine, recordingId, recordFor } = await createFinalizingSession()
+    await player.playFrom({ recordingId, audioOffsetMs: 4000 })
+    expect(engine.playback).toMatchObject({ positionMs: 4000 })
+
+    await recordFor(3000)
+    const { openRecording } = recorder.store.getState()
+    await player.playFrom({ recordingId: openRecording.id, audioOffsetMs: 1000 })
+    expect(engine.playback).toMatchObject({ path: openRecording.filePath, positionMs: 1000 })
+  })
+
+  test('a waiting Play does not pause a recording that starts meanwhile', async () => {
+    const { player, engine, recordFor } = await createFinalizingSession()
+    void player.playSelection()
+    await recordFor(30_500)
+
+    expect(engine.isCapturing()).toBe(true)
+    expect(engine.playback).toBeNull()
+  })
+})
+
+test('at its end, Replay includes ink that is later than the audio', async () => {
+  const { session, player, recordingId } = await createRecordedSession()
+  expect(player.getReplayPosition(session.noteId)).toBeNull()
+  player.setReplayEnabled(true)
+  await player.seekToOffset(59_000)
+  expect(player.getReplayPosition(session.noteId)).toEqual({ recordingId, audioOffsetMs: 59_000 })
+  await player.skipAudio(1)
+  expect(player.getReplayPosition(session.noteId)).toEqual({ recordingId, audioOffsetMs: Infinity })
+})

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { getLock } from '@/features/lock/stores/lock'
-import { findRecording } from '@/features/recordings/api/listRecordings'
+import { findRecording, listUnfinalizedRecordings } from '@/features/recordings/api/listRecordings'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSettings } from '@/features/settings/stores/settings'
 import type { Runtime } from '@/runtime/Runtime'
@@ -10,6 +10,9 @@ import { memoizeByScope } from '@/utils/memoizeByScope'
 import { createTransport, type StopCause } from './createTransport'
 
 export const SKIP_SECONDS = 10
+
+/** A request that waited longer for its file does not pause the recorder, since the user no longer expects that. */
+const PAUSE_REQUEST_TIMEOUT_MS = 2000
 
 export interface PlayerState {
   noteId: number | null
@@ -29,6 +32,7 @@ const CLOSED_STATE: PlayerState = {
 /** The app's one player. Its methods never reject: each failure becomes a notice. */
 export const getPlayer = memoizeByScope((runtime: Runtime) => {
   const { notices, i18n } = runtime
+  const { clock } = runtime.services
   const recorder = getRecorder(runtime)
   const settings = getSettings(runtime)
   const lock = getLock(runtime)
@@ -64,14 +68,24 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
     void (cause === 'ended' ? stopAt(getDurationMs()) : pausePlayback())
   }
 
+  /** Resolves once the recording's file is not being replaced. */
+  async function waitForFile(recordingId: number): Promise<void> {
+    const { status, openRecording } = recorder.store.getState()
+    if (openRecording?.id === recordingId && status !== 'stopping') return
+    const recordings = await listUnfinalizedRecordings(runtime)
+    if (recordings.some(({ id }) => id === recordingId)) await recorder.waitForFinalization()
+  }
+
   /** Reads the row for each request, since finalization changes the file and the duration. */
-  async function loadPosition(position: AudioPosition, shouldPlay: boolean): Promise<void> {
+  async function loadPosition(position: AudioPosition, isPlayRequested: boolean): Promise<void> {
     const request = { ...position }
     pendingPosition = request
-    await recorder.waitForFinalization()
-    const recording = await findRecording(runtime, position.recordingId).catch((error) =>
-      notices.reportError(error, i18n.t('recording.errors.play'))
-    )
+    const requestTimeMs = clock.getMonotonicTimeMs()
+    const recording = await waitForFile(position.recordingId)
+      .then(() => findRecording(runtime, position.recordingId))
+      .catch((error) => notices.reportError(error, i18n.t('recording.errors.play')))
+    const isLate = clock.getMonotonicTimeMs() - requestTimeMs > PAUSE_REQUEST_TIMEOUT_MS
+    const shouldPlay = isPlayRequested && (!isLate || canPlay())
     if (recording && shouldPlay && request === pendingPosition) await recorder.pauseForPlayback()
     const isCurrent = request === pendingPosition
     if (isCurrent) pendingPosition = null
@@ -135,6 +149,14 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
     /** A recorder that is capturing pauses until playback stops. */
     playFrom: (position: AudioPosition): Promise<void> => loadPosition(position, true),
     getResumePosition,
+    /** Returns the position up to which Replay shows the ink of `noteId`, or null if it shows all ink. */
+    getReplayPosition(noteId: number): AudioPosition | null {
+      const { recordingId, ...state } = store.getState()
+      if (!state.isReplayEnabled || state.noteId !== noteId || recordingId === null) return null
+      const positionMs = transport.getPositionMs()
+      // A stroke can end after its recording does.
+      return { recordingId, audioOffsetMs: positionMs < getDurationMs() ? positionMs : Infinity }
+    },
     async playSelection(): Promise<void> {
       const position = pendingPosition ?? getResumePosition()
       if (position) await loadPosition(position, true)
