@@ -41,6 +41,7 @@ export function createFakeAudioEngine(fileStore) {
       const positionMs = getCapturePositionMs()
       bufferFrames()
       if (capture.buffer.length * FAKE_AUDIO_FRAME_MS >= FLUSH_INTERVAL_MS) void flushFrames()
+      if (engine.dropsProgress) return
       recorderEvents.emitEvent({ type: 'progress', positionMs, level: engine.inputLevel })
     }, engine.progressIntervalMs)
   }
@@ -78,6 +79,8 @@ export function createFakeAudioEngine(fileStore) {
     ignoresResume: false,
     /** Progress continues while nothing is written, as on Android after a recorder failure. */
     dropsWrites: false,
+    /** Capture continues without progress events, as on iOS while the main thread is blocked. */
+    dropsProgress: false,
     /** `startRecording` rejects with this error. */
     startError: null as Error | null,
     /** `{ path, positionMs, rate }`, where `positionMs` is that of the latest start or seek. */
@@ -89,6 +92,10 @@ export function createFakeAudioEngine(fileStore) {
     },
     /** Stops capturing without an event. */
     stallCapture: suspendCapture,
+    failCapture() {
+      suspendCapture()
+      recorderEvents.emitEvent({ type: 'failed', message: 'The media services were reset' })
+    },
     interruptAudio() {
       if (engine.playback) {
         releasePlayer()

@@ -7,6 +7,10 @@ import { updateRecording } from './updateRecording'
 /** Finalization copies frames without encoding, so a much smaller output has lost audio. */
 const MIN_OUTPUT_SIZE_RATIO = 0.5
 
+/** Applies to an output shorter than the recorder reported, since a remuxer stops at a damaged frame without an error. */
+const MIN_SHORT_OUTPUT_SIZE_RATIO = 0.95
+const DURATION_TOLERANCE_MS = 1000
+
 export const OUTCOMES_BY_END_CAUSE: Record<EndCause, RecordingOutcome> = {
   stopped: { state: 'finished', failureReason: null },
   durationLimit: { state: 'finished', failureReason: null },
@@ -23,14 +27,17 @@ async function commitFinalizedFile(
   { database, services: { audioEngine, fileStore } }: Runtime,
   recording: RecordingFile,
   outcome: RecordingOutcome,
-  captureByteSize: number
+  captureByteSize: number,
+  estimatedDurationMs: number
 ): Promise<boolean> {
   const outputPath = createAssetPath(audioEngine.format.finalExtension)
   try {
     const { durationMs } = await audioEngine.finalizeRecording(recording.filePath, outputPath)
     if (durationMs === 0) return false
     const byteSize = (await fileStore.getByteSize(outputPath)) ?? 0
-    if (byteSize < captureByteSize * MIN_OUTPUT_SIZE_RATIO) {
+    const isShort = durationMs < estimatedDurationMs - DURATION_TOLERANCE_MS
+    const minSizeRatio = isShort ? MIN_SHORT_OUTPUT_SIZE_RATIO : MIN_OUTPUT_SIZE_RATIO
+    if (byteSize < captureByteSize * minSizeRatio) {
       throw new Error(`byteSize ${byteSize} is too small for captureByteSize ${captureByteSize}`)
     }
     await database.commitBatch(
@@ -75,7 +82,7 @@ export async function finalizeRecording(
   try {
     hasAudio =
       captureByteSize > 0 &&
-      (await commitFinalizedFile(runtime, recording, outcome, captureByteSize))
+      (await commitFinalizedFile(runtime, recording, outcome, captureByteSize, estimatedDurationMs))
   } catch {
     updateRecording(runtime, recording, { ...outcome, durationMs: estimatedDurationMs }, [
       database.query

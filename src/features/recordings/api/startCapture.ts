@@ -1,44 +1,19 @@
 import type { Runtime } from '@/runtime/Runtime'
-import { StorageFullError } from '@/services/StorageFullError'
-import { getMicrophoneAccess } from '../stores/microphoneAccess'
 import type { RecordingFile } from '../types'
-import { MAX_RECORDING_COUNT, MIN_FREE_BYTE_COUNT } from '../utils/recordingLimits'
-import { createRecording } from './createRecording'
 import { discardEmptyRecording } from './discardEmptyRecording'
-import { listRecordings } from './listRecordings'
 
-/** Leaves room for some minutes of audio above the threshold that ends capture. */
-const MIN_START_BYTE_COUNT = MIN_FREE_BYTE_COUNT + 4 * 1024 * 1024
-
-/** Starts capturing a new recording. If it cannot, tells the user why and resolves to null. */
+/** Starts capturing a prepared recording. If it cannot, tells the user, discards it and resolves to null. */
 export async function startCapture(
   runtime: Runtime,
-  noteId: number
+  recording: RecordingFile
 ): Promise<RecordingFile | null> {
   const { services, notices, i18n } = runtime
-  let recording: RecordingFile | null = null
   try {
-    if (!(await getMicrophoneAccess(runtime).requestAccess())) return null
-    if ((await listRecordings(runtime, noteId)).length >= MAX_RECORDING_COUNT) {
-      notices.showNotice({
-        tone: 'warning',
-        message: i18n.t('recording.countLimit', { limit: MAX_RECORDING_COUNT }),
-        detail: i18n.t('recording.countLimitDetail'),
-      })
-      return null
-    }
-    const freeByteCount = await services.fileStore.getFreeByteCount()
-    if (freeByteCount < MIN_START_BYTE_COUNT) {
-      throw new StorageFullError(
-        `freeByteCount ${freeByteCount} is below MIN_START_BYTE_COUNT ${MIN_START_BYTE_COUNT}`
-      )
-    }
-    recording = await createRecording(runtime, noteId)
     await services.audioEngine.startRecording(recording.filePath)
     return recording
   } catch (error) {
     notices.reportError(error, i18n.t('recording.errors.start'))
-    if (recording) await discardEmptyRecording(runtime, recording).catch(notices.reportError)
+    await discardEmptyRecording(runtime, recording).catch(notices.reportError)
     return null
   }
 }

@@ -5,16 +5,17 @@ import type { Services } from '@/services/Services'
 import type { Unsubscribe } from '@/utils/createEmitter'
 import type { EndCause } from '../types'
 import { createAudioClock } from '../utils/createAudioClock'
+import { createStallDetector } from '../utils/createStallDetector'
 import { createStorageMonitor, type StorageMonitor } from '../utils/createStorageMonitor'
-import { createWatchdog } from '../utils/createWatchdog'
+import type { Watchdog } from '../utils/createWatchdog'
 import { MAX_RECORDING_DURATION_MS } from '../utils/recordingLimits'
 
 /** A Bluetooth microphone can take seconds to deliver its first audio. */
 const START_TIMEOUT_MS = 8000
 export const STALL_TIMEOUT_MS = 2000
 
-/** Covers one report interval and the stop call, so that no file exceeds the limit. */
-const DURATION_LIMIT_MARGIN_MS = 500
+/** Covers one report interval, the successor's commit and the stop call, so that no file exceeds the limit. */
+const DURATION_LIMIT_MARGIN_MS = 2000
 
 interface CaptureProgress {
   elapsedMs: number
@@ -45,7 +46,7 @@ export function createCaptureMonitor(
 ): CaptureMonitor {
   const progressStore = createStore<CaptureProgress>(() => ({ elapsedMs: 0, level: 0 }))
   const audioClock = createAudioClock()
-  const watchdog = createWatchdog(() => onEnd('stalled'))
+  let watchdog: Watchdog | undefined
   let isPaused = false
   let unsubscribe: Unsubscribe | undefined
 
@@ -62,7 +63,7 @@ export function createCaptureMonitor(
     if (isPaused || positionMs <= progressStore.getState().elapsedMs) return
     audioClock.addReport(positionMs, services.clock.getMonotonicTimeMs())
     progressStore.setState({ elapsedMs: positionMs, level })
-    watchdog.restartTimeout(STALL_TIMEOUT_MS)
+    watchdog?.restartTimeout(STALL_TIMEOUT_MS)
     storageMonitor.reportPosition(positionMs)
     onAdvance(positionMs)
     if (positionMs >= MAX_RECORDING_DURATION_MS - DURATION_LIMIT_MARGIN_MS) onEnd('durationLimit')
@@ -82,21 +83,25 @@ export function createCaptureMonitor(
       unsubscribe = subscription
       isPaused = false
       holdAt(0)
+      watchdog = createStallDetector(
+        () => services.fileStore.getByteSize(capturePath),
+        () => onEnd('stalled')
+      )
       watchdog.restartTimeout(START_TIMEOUT_MS)
     },
     pauseMonitoring(positionMs) {
       isPaused = true
       holdAt(positionMs)
-      watchdog.cancelTimeout()
+      watchdog?.cancelTimeout()
     },
     resumeMonitoring() {
       isPaused = false
-      watchdog.restartTimeout(STALL_TIMEOUT_MS)
+      watchdog?.restartTimeout(STALL_TIMEOUT_MS)
     },
     stopMonitoring() {
       unsubscribe?.()
       unsubscribe = undefined
-      watchdog.cancelTimeout()
+      watchdog?.cancelTimeout()
     },
   }
 }

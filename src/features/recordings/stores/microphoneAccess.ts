@@ -3,6 +3,7 @@ import { getLock } from '@/features/lock/stores/lock'
 import type { Runtime } from '@/runtime/Runtime'
 import type { PermissionStatus } from '@/services/PermissionManager'
 import { memoizeByScope } from '@/utils/memoizeByScope'
+import { showRecorderNotice } from '../utils/recordingNotices'
 
 export const getMicrophoneAccess = memoizeByScope((runtime: Runtime) => {
   const { notices, i18n } = runtime
@@ -19,7 +20,7 @@ export const getMicrophoneAccess = memoizeByScope((runtime: Runtime) => {
   }
 
   function showDenialNotice(): void {
-    notices.showNotice({
+    showRecorderNotice(runtime, {
       tone: 'warning',
       message: i18n.t('recording.microphoneDenied'),
       action: {

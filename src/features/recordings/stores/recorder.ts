@@ -5,12 +5,17 @@ import { createEmitter } from '@/utils/createEmitter'
 import { createSerialQueue } from '@/utils/createSerialQueue'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { waitForState } from '@/utils/waitForState'
-import { continueCapture } from '../api/continueCapture'
 import { finalizeRecording, OUTCOMES_BY_END_CAUSE } from '../api/finalizeRecording'
+import { prepareRecording } from '../api/prepareRecording'
+import { prepareSuccessor } from '../api/prepareSuccessor'
 import { startCapture } from '../api/startCapture'
 import { updateRecording } from '../api/updateRecording'
 import type { EndCause, RecordingFile } from '../types'
-import { showConsentReminder, showEndNotice } from '../utils/recordingNotices'
+import {
+  dismissRecorderNotices,
+  showConsentReminder,
+  showEndNotice,
+} from '../utils/recordingNotices'
 import { getAudioQueue } from './audioQueue'
 import { createCaptureMonitor } from './createCaptureMonitor'
 
@@ -40,6 +45,9 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
   const penDowns = createEmitter()
   const monitor = createCaptureMonitor(services, { onAdvance: handleAdvance, onEnd: endRecording })
   let checkpointMs = 0
+  let isSuccessor = false
+  /** Set from the start of the engine's pause call, unlike the status. */
+  let isPausedByUser = false
 
   function hasStatus(...statuses: RecorderState['status'][]): boolean {
     return statuses.includes(store.getState().status)
@@ -60,6 +68,7 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
 
   function setOpenRecording(openRecording: RecordingFile | null): void {
     checkpointMs = 0
+    isPausedByUser = false
     if (openRecording) monitor.startMonitoring(openRecording.filePath)
     store.setState({ status: openRecording ? 'recording' : 'idle', openRecording })
   }
@@ -72,24 +81,26 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     saveState(hasStatus('paused') ? 'paused' : 'recording', durationMs)
     store.setState({ status: 'stopping', isPausedForPlayback: false })
     void enqueueAudioCall(async () => {
-      let nextRecording: RecordingFile | null = null
-      try {
-        await services.audioEngine.stopRecording()
-        nextRecording = await continueCapture(runtime, openRecording, cause, durationMs)
-      } catch (error) {
-        notices.reportError(error)
-      }
+      // Before the stop, so that no database call lengthens the gap between the two files.
+      const end = { cause, durationMs, isSuccessor, isPausedByUser }
+      const successor = await prepareSuccessor(runtime, openRecording, end).catch(
+        notices.reportError
+      )
+      await services.audioEngine.stopRecording().catch(notices.reportError)
+      const nextRecording = successor ? await startCapture(runtime, successor) : null
+      isSuccessor = nextRecording !== null
       enqueueFinalization(() =>
         finalizeRecording(runtime, openRecording, OUTCOMES_BY_END_CAUSE[cause], durationMs)
       ).catch((error) => notices.reportError(error, i18n.t('recording.errors.finalize')))
       setOpenRecording(nextRecording)
-      showEndNotice(runtime, cause, { durationMs, isContinued: nextRecording !== null })
+      showEndNotice(runtime, cause, { durationMs, isContinued: isSuccessor })
     })
   }
 
   function pauseCapture(isPausedForPlayback: boolean): Promise<void> {
     return enqueueAudioCall(async () => {
       if (!hasStatus('recording', 'resuming')) return
+      isPausedByUser = !isPausedForPlayback
       // First, so that a slow call does not count as a stall, which would start a new recording.
       monitor.pauseMonitoring(monitor.getOffsetMs(services.clock.getMonotonicTimeMs()))
       const positionMs = await services.audioEngine.pauseRecording()
@@ -102,6 +113,7 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
 
   async function resumeRecording(): Promise<void> {
     if (!hasStatus('paused')) return
+    isPausedByUser = false
     store.setState({ status: 'resuming', isPausedForPlayback: false })
     await enqueueAudioCall(async () => {
       await services.audioEngine.resumeRecording()
@@ -147,8 +159,13 @@ export const getRecorder = memoizeByScope((runtime: Runtime) => {
     async startRecording(noteId: number): Promise<void> {
       if (!hasStatus('idle')) return
       store.setState({ status: 'starting' })
-      await enqueueAudioCall(async () => setOpenRecording(await startCapture(runtime, noteId)))
-      if (hasStatus('recording')) showConsentReminder(runtime)
+      await enqueueAudioCall(async () => {
+        const recording = await prepareRecording(runtime, noteId)
+        setOpenRecording(recording && (await startCapture(runtime, recording)))
+      })
+      if (!hasStatus('recording')) return
+      dismissRecorderNotices(runtime)
+      showConsentReminder(runtime)
     },
     pauseRecording: (): Promise<void> => pauseCapture(false),
     /** Leaves a pause that the user made as it is, so that it does not end by itself. */

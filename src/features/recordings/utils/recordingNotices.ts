@@ -1,6 +1,8 @@
 import { getSettings } from '@/features/settings/stores/settings'
+import type { NoticeContent } from '@/runtime/createNotices'
 import type { Runtime } from '@/runtime/Runtime'
 import { formatDuration } from '@/utils/formatDuration'
+import { memoizeByScope } from '@/utils/memoizeByScope'
 import type { EndCause } from '../types'
 
 const END_NOTICES = {
@@ -12,19 +14,36 @@ const END_NOTICES = {
   writeFailed: { tone: 'error', messageKey: 'recording.ended.writeFailed' },
 } as const
 
+const getShownMessages = memoizeByScope((_runtime: Runtime) => new Set<string>())
+
+/** Shows why a recording ended or did not start, until the user starts another one. */
+export function showRecorderNotice(runtime: Runtime, content: NoticeContent): void {
+  getShownMessages(runtime).add(content.message)
+  runtime.notices.showNotice(content)
+}
+
+export function dismissRecorderNotices(runtime: Runtime): void {
+  const shownMessages = getShownMessages(runtime)
+  for (const { id, message } of runtime.notices.store.getState().notices) {
+    if (shownMessages.has(message)) runtime.notices.dismissNotice(id)
+  }
+  shownMessages.clear()
+}
+
 /** Tells the user about a recording that ended without their Stop. */
 export function showEndNotice(
-  { notices, i18n }: Runtime,
+  runtime: Runtime,
   cause: EndCause,
   { durationMs, isContinued }: { durationMs: number; isContinued: boolean }
 ): void {
   if (cause === 'stopped' || cause === 'terminated') return
+  const { i18n } = runtime
   const { tone, messageKey } = END_NOTICES[cause]
   const endDetail =
     durationMs > 0
       ? i18n.t('recording.ended.savedDetail', { time: formatDuration(durationMs) })
       : i18n.t('recording.ended.emptyDetail')
-  notices.showNotice({
+  showRecorderNotice(runtime, {
     tone,
     message: i18n.t(messageKey),
     detail: isContinued ? i18n.t('recording.ended.continuedDetail') : endDetail,
