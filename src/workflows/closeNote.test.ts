@@ -1,22 +1,34 @@
 import { expect, test } from 'vitest'
-import { listPages } from '@/features/pages/api/listPages'
+import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
 import { createSlideDeck } from '../../test/fixtures/createPdf'
+import { createPicture } from '../../test/fixtures/createPicture'
 import { createTestSession } from '../../test/support/createTestRuntime'
-import { drawOnPage, getPages, importPdfBytes } from '../../test/support/noteEditing'
+import { dumpLibrary } from '../../test/support/dumpLibrary'
+import { getPages, importPdfBytes } from '../../test/support/noteEditing'
 import { closeNote } from './closeNote'
-import { openNote } from './openNote'
+import { deleteLoadedPage } from './deleteLoadedPage'
+import { insertPicture } from './insertPicture'
 
-test('an import whose file arrives after the note closed does not replace the page of its next session', async () => {
+const slideDeck = await createSlideDeck(1)
+
+test.each([
+  ['an import', (session) => importPdfBytes(session, slideDeck)],
+  ['a picture', insertPicture],
+  ['a page deletion', (session) => deleteLoadedPage(session, getPages(session)[0].id)],
+  ['a margin change', (session) => setWritingMargin(session, false)],
+])('%s that is still pending when the note closes changes nothing', async (_name, startEdit) => {
   const { runtime, services, session } = await createTestSession()
-  const { noteId } = session
-  const pendingImport = importPdfBytes(session, await createSlideDeck(2))
-  void closeNote(session)
-  const nextSession = await openNote(runtime, { noteId })
-  await pendingImport
-  drawOnPage(nextSession, 0, [[10, 10]])
+  await importPdfBytes(session, slideDeck)
+  await setWritingMargin(session, true)
+  await runtime.database.flushWrites()
+  const expectedLibrary = await dumpLibrary(services)
+  const expectedPaths = services.fileStore.listAllPaths()
+  services.filePicker.nextFile = { fileName: 'Photo.jpg', bytes: createPicture() }
+
+  await Promise.all([startEdit(session), closeNote(session)])
   await runtime.database.flushWrites()
 
-  expect(await listPages(runtime, noteId)).toEqual(getPages(nextSession))
-  expect(await runtime.database.query.selectFrom('strokes').select('id').execute()).toHaveLength(1)
-  expect(services.fileStore.listAllPaths()).toEqual([])
+  expect(await dumpLibrary(services)).toEqual(expectedLibrary)
+  expect(services.fileStore.listAllPaths()).toEqual(expectedPaths)
+  expect(runtime.notices.store.getState().notices).toEqual([])
 })

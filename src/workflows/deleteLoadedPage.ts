@@ -1,5 +1,6 @@
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { deletePage } from '@/features/pages/commands/editPageList'
 import { findPageIndex, getPageList } from '@/features/pages/stores/pageList'
 import { waitForState } from '@/utils/waitForState'
@@ -15,7 +16,7 @@ export async function deleteLoadedPage(session: NoteSession, pageId: number): Pr
   await pageContents.loadPage(pageId)
 
   const index = findPageIndex(getPageList(session).store.getState().pages, pageId)
-  if (index < 0) return
+  if (index < 0 || !isSessionOpen(session)) return
   deletePage(session, index)
   notices.showNotice({
     tone: 'info',

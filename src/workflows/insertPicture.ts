@@ -3,6 +3,7 @@ import { addPicture } from '@/features/drawing/api/addPicture'
 import { InvalidPictureError, storePicture } from '@/features/drawing/api/storePicture'
 import { getLock } from '@/features/lock/stores/lock'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { getPageList } from '@/features/pages/stores/pageList'
 import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import type { PageFrame } from '@/ink/layout/pageLayout'
@@ -42,6 +43,8 @@ async function insertPickedFile(
   try {
     await getLock(runtime).waitUntilUnlocked()
     const picture = await storePicture(runtime.services, path)
+    if (!isSessionOpen(session))
+      return await runtime.services.fileStore.deletePath(picture.filePath)
     const layout = getViewport(session).getLayout()
     // The page can have been deleted while the picture was being stored.
     const frame =

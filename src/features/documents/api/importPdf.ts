@@ -1,7 +1,7 @@
 import { buildAssetInsert } from '@/database/assets'
 import { createAssetPath } from '@/database/filePaths'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
-import { getSessionRegistry } from '@/features/notes/session/sessionRegistry'
+import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { isPageEmpty } from '@/features/pages/api/isPageEmpty'
 import { commitPageSplice } from '@/features/pages/commands/splicePages'
 import { findPageIndex, getPageList } from '@/features/pages/stores/pageList'
@@ -45,9 +45,7 @@ export async function importPdf(
     const replacesPages = await hasOnlyEmptyPage(session)
     throwIfAborted(signal)
     // The user can leave the note while the picker copies the file.
-    if (!getSessionRegistry(session.runtime).openSessions.has(session)) {
-      throw new CancellationError()
-    }
+    if (!isSessionOpen(session)) throw new CancellationError()
 
     const { pages, currentPageId } = getPageList(session).store.getState()
     const hasMargin = hasWritingMargin(pages)

@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import { createStatement } from '@/database/statements'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { getPageList } from '@/features/pages/stores/pageList'
 import type { Page } from '@/types/entities'
 import { getWritingMarginWidth } from '../utils/writingMargin'
@@ -38,6 +39,7 @@ function applyMarginWidths(session: NoteSession, pages: readonly Page[]): void {
 export async function setWritingMargin(session: NoteSession, isEnabled: boolean): Promise<void> {
   const { notices, i18n } = session.runtime
   const keptPageIds = new Set(isEnabled ? [] : await listPageIdsWithMarginContent(session))
+  if (!isSessionOpen(session)) return
   if (keptPageIds.size > 0) {
     const message = i18n.t('editor.margin.kept', { count: keptPageIds.size })
     notices.showNotice({ tone: 'info', message })

@@ -10,3 +10,8 @@ export const getSessionRegistry = memoizeByScope((_runtime: Runtime) => ({
   /** Closed sessions whose writes still wait for storage, by note id. They are newer than the database. */
   unsavedSessions: new Map<number, NoteSession>(),
 }))
+
+/** An edit that has awaited anything checks this: a later session can have changed the pages of a closed one. */
+export function isSessionOpen(session: NoteSession): boolean {
+  return getSessionRegistry(session.runtime).openSessions.has(session)
+}
