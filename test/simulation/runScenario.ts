@@ -1,4 +1,4 @@
-import { vi } from 'vitest'
+import { expect, vi } from 'vitest'
 import { RESERVE_BYTE_COUNT, RESERVE_FILE_PATH } from '@/features/deletion/api/reserveFile'
 import { AUDIO_ACTIONS } from './actions/audioActions'
 import { EDITOR_ACTIONS } from './actions/editorActions'
@@ -92,7 +92,12 @@ async function runProcess(simulation) {
   report.logEvent('launch')
   const app = startApp(simulation)
   await app.waitUntilUnblocked()
-  if (!app.isAlive() || !app.runtime) return app.killProcess()
+  if (!app.isAlive()) return
+  if (!app.runtime) {
+    // Only the first launch needs a write to succeed.
+    const tables = await simulation.device.selectRows('SELECT name FROM sqlite_schema')
+    return expect(tables, 'schema after a failed launch').toEqual([])
+  }
 
   await checkDevice(simulation)
   report.incrementCount('checks', 'afterLaunch')

@@ -57,8 +57,8 @@ export function startApp(simulation) {
     runtime: null,
     /** Null while the Library is shown. */
     editor: null,
-    /** `{ kind, noteId }` from the opening of a file picker until its file has been added. */
-    pendingPick: null,
+    /** True from the opening of a file picker until its file has been added. */
+    hasPendingPick: false,
     recordError,
     isAlive: () => !isKilled,
     killProcess() {

@@ -31,7 +31,7 @@ function createPath({ random, editor }, pointCount: number) {
 }
 
 /** An import replaces a sole empty page, or inserts after the current one. */
-function predictImportResults({ session, model }) {
+function predictImportedPages({ session, model }) {
   const { pages, currentPageId } = getPageList(session).store.getState()
   const slides = SLIDE_SIZES.map((size, index) => {
     const marginWidth = hasWritingMargin(pages) ? getWritingMarginWidth(size) : 0
@@ -45,11 +45,11 @@ function predictImportResults({ session, model }) {
 }
 
 /** The system copies a picked file after its picker has closed, so the user can act meanwhile. */
-async function runPicker({ app, editor }, kind: string, operation) {
-  if (app.pendingPick) return
-  app.pendingPick = { kind, noteId: editor.session.noteId }
+async function runPicker({ app }, operation) {
+  if (app.hasPendingPick) return
+  app.hasPendingPick = true
   await operation()
-  app.pendingPick = null
+  app.hasPendingPick = false
 }
 
 export const EDITOR_ACTIONS: ActionTable = {
@@ -115,7 +115,6 @@ export const EDITOR_ACTIONS: ActionTable = {
   },
   deletePage: {
     weight: 3,
-    isBlocking: true,
     run: ({ editor, random }) =>
       deleteLoadedPage(editor.session, random.pickElement(editor.ink.getPageIds())),
   },
@@ -143,13 +142,12 @@ export const EDITOR_ACTIONS: ActionTable = {
   },
   setMargin: {
     weight: 1,
-    isBlocking: true,
     run: ({ editor, random }) => setWritingMargin(editor.session, random.getBoolean()),
   },
   insertPicture: {
     weight: 3,
     run: (context) =>
-      runPicker(context, 'picture', () => {
+      runPicker(context, () => {
         context.runtime.services.filePicker.nextFile = { fileName: 'Photo.jpg', bytes: PICTURE }
         return insertPicture(context.editor.session)
       }),
@@ -163,12 +161,10 @@ export const EDITOR_ACTIONS: ActionTable = {
         // The progress dialog belongs to the Editor, so it blocks the user only while that is open.
         if (app.editor !== editor) return runImport()
         return app.blockUserDuring(
-          editor.model.allowPagesDuring(predictImportResults(editor), runImport)
+          editor.model.allowPagesDuring(() => predictImportedPages(editor), runImport)
         )
       }
-      return runPicker(context, 'pdf', () =>
-        importPdfBytes(editor.session, SLIDE_DECK, runOperation)
-      )
+      return runPicker(context, () => importPdfBytes(editor.session, SLIDE_DECK, runOperation))
     },
   },
   exportPdf: {

@@ -6,6 +6,7 @@ import { renameNote } from '@/features/notes/api/renameNote'
 import { bindAudioToNote } from '@/workflows/bindAudioToNote'
 import { deleteNote } from '@/workflows/deleteNote'
 import { deleteNotebook } from '@/workflows/deleteNotebook'
+import { deleteRecording } from '@/workflows/deleteRecording'
 import { openNote } from '@/workflows/openNote'
 import { restoreFromBytes, saveBackup } from '../../support/backupOperations'
 import { createInkHarness } from '../../support/createInkHarness'
@@ -17,14 +18,13 @@ import type { ActionTable } from './ActionTable'
 import { trackDeletion } from './trackDeletion'
 
 const MAX_NOTE_COUNT = 4
+const DELETIONS_BY_KIND = { note: deleteNote, notebook: deleteNotebook, recording: deleteRecording }
 
-/** Returns an action body that passes a note to `operation`. A note that is still receiving a picture is left alone. */
+/** Returns an action body that passes a note to `operation`, if the library has any. */
 function bindNote(operation) {
   return (context) => {
-    const { app, model, random } = context
-    const noteId = random.pickElement(model.listIds('note'))
-    const isBusy = app.pendingPick?.kind === 'picture' && app.pendingPick.noteId === noteId
-    return noteId && !isBusy && operation(context, noteId)
+    const noteId = context.random.pickElement(context.model.listIds('note'))
+    return noteId && operation(context, noteId)
   }
 }
 
@@ -100,18 +100,30 @@ export const LIBRARY_ACTIONS: ActionTable = {
     }),
   },
   deleteNote: {
-    weight: 1.5,
+    weight: 0.8,
     run: bindNote((context, noteId) =>
       trackDeletion(context, [`note ${noteId}`], () => deleteNote(context.runtime, noteId))
     ),
   },
-  deleteNotebook: {
-    weight: 0.4,
+  repeatDeletion: {
+    weight: 2,
     isBlocking: true,
     run(context) {
-      const { app, runtime, model, random } = context
+      const key = context.random.pickElement([...context.model.deletions.keys()])
+      if (!key) return
+      const [kind, id] = key.split(' ')
+      return trackDeletion(context, [key], () =>
+        DELETIONS_BY_KIND[kind](context.runtime, Number(id))
+      )
+    },
+  },
+  deleteNotebook: {
+    weight: 0.2,
+    isBlocking: true,
+    run(context) {
+      const { runtime, model, random } = context
       const id = random.pickElement(model.listIds('notebook'))
-      if (!id || app.pendingPick) return
+      if (!id) return
       const noteKeys = [...model.contents.keys()]
         .filter((noteId) => model.getValue(`location ${noteId}`) === id)
         .map((noteId) => `note ${noteId}`)
@@ -123,8 +135,8 @@ export const LIBRARY_ACTIONS: ActionTable = {
   createBackup: {
     weight: 3,
     isBlocking: true,
-    run: bindNote(async ({ app, runtime, model, random, device, backups }, selectedNoteId) => {
-      if (app.pendingPick || model.deletions.size > 0) return
+    run: bindNote(async ({ runtime, model, random, device, backups }, selectedNoteId) => {
+      if (model.deletions.size > 0) return
       const noteId = random.getBoolean() ? selectedNoteId : null
       const bytes = await saveBackup(runtime, { noteId, onProgress: createCanceller(random) })
       const noteIds = noteId ? [noteId] : model.listIds('note')
@@ -135,10 +147,10 @@ export const LIBRARY_ACTIONS: ActionTable = {
   restoreBackup: {
     weight: 3,
     isBlocking: true,
-    async run({ app, runtime, model, random, device, backups }) {
+    async run({ runtime, model, random, device, backups, report }) {
       const backup = random.pickElement(backups.slice(-2))
-      const isBusy = app.pendingPick || model.deletions.size > 0
-      if (!backup || isBusy || model.listIds('note').length > MAX_NOTE_COUNT) return
+      if (!backup || model.deletions.size > 0 || model.listIds('note').length > MAX_NOTE_COUNT)
+        return
       model.pendingRestore = backup
       try {
         await restoreFromBytes(runtime, backup.bytes, { onProgress: createCanceller(random) })
@@ -147,6 +159,7 @@ export const LIBRARY_ACTIONS: ActionTable = {
       }
       const stored = await readStoredLibrary(device)
       await checkRestore(device, stored, backup)
+      report.incrementCount('checks', 'afterRestore')
       const newKeys = [...stored.keys].filter((key) => /^note/.test(key) && !model.facts.has(key))
       model.adoptEntities(stored, (keys) => keys.some((key) => newKeys.includes(key)))
     },

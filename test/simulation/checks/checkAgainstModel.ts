@@ -22,7 +22,7 @@ async function checkNewEntities({ model, device }, stored) {
 
 /** Nothing that the app confirmed is lost, and nothing is stored that the user did not make. */
 export async function checkAgainstModel(simulation, stored) {
-  const { model } = simulation
+  const { model, report } = simulation
   const exemptKeys = new Set([
     ...stored.journalKeys,
     ...(await checkNewEntities(simulation, stored)),
@@ -42,6 +42,7 @@ export async function checkAgainstModel(simulation, stored) {
   for (const key of new Set([...model.facts.keys(), ...stored.facts.keys()])) {
     const { parentKeys, versions = [{}] } = model.facts.get(key) ?? stored.facts.get(key)
     if (exemptKeys.has(key) || !parentKeys.every(isChecked)) continue
+    report.incrementCount('checkedFacts', key.split(' ')[0])
     const values = versions.map((version) => version.value)
     if (model.deletions.has(key)) values.push(undefined)
     const storedValue = stored.facts.get(key)?.value
@@ -54,7 +55,10 @@ export async function checkAgainstModel(simulation, stored) {
   for (const [noteId, versions] of model.contents) {
     if (!isChecked(`note ${noteId}`)) continue
     const content = serializePages(stored.notes.get(noteId), recordingIds)
-    const contents = versions.map(({ pages }) => serializePages(pages, recordingIds))
+    const pageLists = versions.map((version) => version.pages)
+    if (model.pendingImport?.noteId === noteId)
+      pageLists.push(...model.pendingImport.predictPages())
+    const contents = pageLists.map((pages) => serializePages(pages, recordingIds))
     if (!contents.includes(content)) expect(content, `content of note ${noteId}`).toBe(contents[0])
   }
 }

@@ -17,15 +17,22 @@ export function createProcessServices(simulation, processControl) {
   const { device, random } = simulation
   const storage = createProcessStorage(simulation, processControl)
   const { fileStore } = storage
+  const filePicker = createFakeFilePicker(fileStore)
+  const audioEngine = createFakeAudioEngine(fileStore)
+  const recognizer = Object.assign(createFakeSpeechRecognizer(), { words: SPEECH_WORDS })
 
-  function addLatency(service, method: string, minMs: number, maxMs: number) {
-    const call = service[method]
-    service[method] = (...parameters) =>
-      waitForDuration(random.getInteger(minMs, maxMs)).then(() => call(...parameters))
-    return service
+  const { pickFile } = filePicker
+  filePicker.pickFile = async () => {
+    // A later action can set its own file before this one arrives.
+    const { nextFile } = filePicker
+    await waitForDuration(random.getInteger(100, 400))
+    filePicker.nextFile = nextFile
+    return pickFile()
   }
 
-  const recognizer = Object.assign(createFakeSpeechRecognizer(), { words: SPEECH_WORDS })
+  const { finalizeRecording } = audioEngine
+  audioEngine.finalizeRecording = (...paths) =>
+    waitForDuration(random.getInteger(1, 800)).then(() => finalizeRecording(...paths))
 
   async function recognizeRange(request) {
     const byteSize = await fileStore.getByteSize(request.filePath)
@@ -40,10 +47,10 @@ export function createProcessServices(simulation, processControl) {
     ...storage,
     appLifecycle: createFakeAppLifecycle(),
     archiver: createJsonArchiver(fileStore),
-    audioEngine: addLatency(createFakeAudioEngine(fileStore), 'finalizeRecording', 1, 800),
+    audioEngine,
     authenticator: device.authenticator,
     clock: systemClock,
-    filePicker: addLatency(createFakeFilePicker(fileStore), 'pickFile', 100, 400),
+    filePicker,
     imageStore: createFakeImageStore(fileStore),
     pdfRenderer: {
       ...createFakePdfRenderer(fileStore),

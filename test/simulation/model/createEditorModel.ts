@@ -12,7 +12,7 @@ const describePage = (page) => describePaper(page, page.pdf?.pageNumber)
 export function createEditorModel(model, session) {
   const contents = getPageContents(session.runtime)
   const versions = model.contents.get(session.noteId)
-  const snapshots = [versions.findLast(({ shownAtMs }) => shownAtMs !== undefined).pages]
+  const snapshots = [versions.at(-1).pages]
   let snapshotIndex = 0
   let itemsByPageId
   let isRunningHistoryStep = false
@@ -74,15 +74,10 @@ export function createEditorModel(model, session) {
       addVersion()
       checkScreen()
     },
-    /** Accepts each of `pageLists` while `operation`, which saves before it shows, is running. */
-    async allowPagesDuring(pageLists, operation) {
-      const alternatives = pageLists.map((pages) => ({ pages }))
-      versions.push(...alternatives)
-      try {
-        return await operation()
-      } finally {
-        versions.splice(0, Infinity, ...versions.filter((other) => !alternatives.includes(other)))
-      }
+    /** Accepts each result of `predictPages` while `operation`, which saves before it shows, is running. */
+    allowPagesDuring(predictPages, operation) {
+      model.pendingImport = { noteId: session.noteId, predictPages }
+      return operation().finally(() => (model.pendingImport = null))
     },
   }
 }

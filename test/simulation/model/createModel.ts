@@ -25,6 +25,8 @@ export function createModel() {
     pendingCreations: new Set<'note' | 'notebook'>(),
     /** The backup whose restore has not returned. */
     pendingRestore: null,
+    /** `{ noteId, predictPages }` for an import that has not returned. */
+    pendingImport: null,
 
     getValue: (key: string) => model.facts.get(key)?.versions.at(-1).value,
 
@@ -86,7 +88,7 @@ export function createModel() {
     resetToStored(stored) {
       for (const collection of [model.facts, model.contents, model.recordings]) collection.clear()
       model.pendingCreations.clear()
-      model.pendingRestore = null
+      model.pendingRestore = model.pendingImport = null
       for (const [key, isPartial] of model.deletions)
         if (!isPartial() || !stored.keys.has(key)) model.deletions.delete(key)
       model.adoptEntities(stored, (keys) => !keys.some((key) => stored.journalKeys.has(key)))
