@@ -7,6 +7,7 @@ import { getInkColor } from '@/ink/rendering/inkPaint'
 import { buildStrokeOutline } from '@/ink/rendering/strokeOutline'
 import { lightPalette } from '@/theme/palettes'
 import type { InkTool, Page } from '@/types/entities'
+import type { ContentEncoder, PathOperator } from './createContentEncoder'
 
 // Operators are formatted as text: pdf-lib would allocate one object for each operand. All of them
 // are in the note's page coordinates.
@@ -24,6 +25,8 @@ const INK_UNIT_COUNT = 25
 const CURVE_TOLERANCE = 0.05
 
 const PAPER_LINE_WIDTH = 0.5
+
+const { Move, Line, Quad, Cubic } = PathVerb
 
 export function formatOperator(operator: string, operands: readonly number[]): string {
   const numbers = operands.map((operand) => numberToString(Number(operand.toFixed(6))))
@@ -61,7 +64,7 @@ export function formatImage(image: ImageItem, resourceName: string): string {
   return formatXObject(resourceName, matrix)
 }
 
-/** Precedes the first `formatStroke`. */
+/** Precedes the first `writeStroke`. */
 export function formatInkScale(): string {
   return formatOperator('cm', [1 / INK_UNIT_COUNT, 0, 0, 1 / INK_UNIT_COUNT, 0, 0])
 }
@@ -71,41 +74,50 @@ export function formatInkStyle(stroke: Stroke): string {
 }
 
 /** Fills the outline that the screen shows. Coordinates are relative to the stroke's bounds, which keeps them short. */
-export function formatStroke(stroke: Stroke): string {
+export function writeStroke({ writePoint, writeText }: ContentEncoder, stroke: Stroke): void {
   const outline = buildStrokeOutline(stroke)
-  if (outline.length === 0) return ''
+  if (outline.length === 0) return
   const { minX, minY } = stroke
-  const formatPoint = (x: number, y: number): string =>
-    `${Math.round((x - minX) * INK_UNIT_COUNT)} ${Math.round((y - minY) * INK_UNIT_COUNT)} `
+  let lastX = 0
+  let lastY = 0
 
-  let path = ''
-  let startX = 0
-  let startY = 0
+  function addPoint(x: number, y: number, operator?: PathOperator): void {
+    writePoint(
+      Math.round((x - minX) * INK_UNIT_COUNT),
+      Math.round((y - minY) * INK_UNIT_COUNT),
+      operator
+    )
+    lastX = x
+    lastY = y
+  }
+
+  function addQuadraticCurve(controlX: number, controlY: number, endX: number, endY: number): void {
+    const chordX = endX - lastX
+    const chordY = endY - lastY
+    // The curve's distance from its chord is half that of the control point.
+    const cross = (controlX - lastX) * chordY - (controlY - lastY) * chordX
+    if (
+      cross * cross <=
+      4 * CURVE_TOLERANCE * CURVE_TOLERANCE * (chordX * chordX + chordY * chordY)
+    ) {
+      return addPoint(endX, endY, 'l')
+    }
+    addPoint((lastX + 2 * controlX) / 3, (lastY + 2 * controlY) / 3)
+    addPoint((endX + 2 * controlX) / 3, (endY + 2 * controlY) / 3)
+    addPoint(endX, endY, 'c')
+  }
+
+  writeText(`q 1 0 0 1 ${minX * INK_UNIT_COUNT} ${minY * INK_UNIT_COUNT} cm `)
   for (const command of outline) {
     const verb: PathVerb = command[0]
-    const endX = command[command.length - 2]
-    const endY = command[command.length - 1]
-    if (verb === PathVerb.Close) break
-    let operator = verb === PathVerb.Move ? 'm ' : 'l '
-    if (verb === PathVerb.Cubic) {
-      path += formatPoint(command[1], command[2]) + formatPoint(command[3], command[4])
-      operator = 'c '
-    } else if (verb === PathVerb.Quad) {
-      const controlX = command[1]
-      const controlY = command[2]
-      const chordX = endX - startX
-      const chordY = endY - startY
-      // The curve's distance from its chord is half that of the control point.
-      const cross = (controlX - startX) * chordY - (controlY - startY) * chordX
-      if (cross * cross > 4 * CURVE_TOLERANCE ** 2 * (chordX * chordX + chordY * chordY)) {
-        path += formatPoint((startX + 2 * controlX) / 3, (startY + 2 * controlY) / 3)
-        path += formatPoint((endX + 2 * controlX) / 3, (endY + 2 * controlY) / 3)
-        operator = 'c '
-      }
+    if (verb === Quad) addQuadraticCurve(command[1], command[2], command[3], command[4])
+    else if (verb === Line) addPoint(command[1], command[2], 'l')
+    else if (verb === Move) addPoint(command[1], command[2], 'm')
+    else if (verb === Cubic) {
+      addPoint(command[1], command[2])
+      addPoint(command[3], command[4])
+      addPoint(command[5], command[6], 'c')
     }
-    path += formatPoint(endX, endY) + operator
-    startX = endX
-    startY = endY
   }
-  return `q 1 0 0 1 ${minX * INK_UNIT_COUNT} ${minY * INK_UNIT_COUNT} cm ${path}f Q\n`
+  writeText('f Q\n')
 }

@@ -1,57 +1,45 @@
-import type { PDFContext, PDFObject, PDFRef } from '@cantoo/pdf-lib'
+import type { PDFObject, PDFRef } from '@cantoo/pdf-lib'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Page } from '@/types/entities'
-import { compressOperators } from './compressOperators'
 import {
   formatImage,
   formatInkScale,
   formatInkStyle,
   formatOperator,
   formatPaperLines,
-  formatStroke,
   formatXObject,
   INK_GRAPHICS_STATES,
+  writeStroke,
 } from './contentOperators'
+import { createContentEncoder } from './createContentEncoder'
 import type { PdfFileWriter } from './createPdfFileWriter'
 import { embedPicture } from './embedPicture'
 import { getPageMatrix, transformBox, type PageView } from './pageGeometry'
 import { readFileInChunks } from './readFileInChunks'
 import type { CopiedPage } from './source/openSourceDocument'
 
-/** Compression does not yield, so a dense page is written as several content streams. */
-const MAX_STREAM_LENGTH = 64 * 1024
-
 type PageWriter = (page: Page, pageRef: PDFRef, background?: CopiedPage) => Promise<void>
 
-function registerStream(context: PDFContext, operators: string): PDFRef {
-  return context.register(context.stream(compressOperators(operators), { Filter: 'FlateDecode' }))
-}
-
-/** Registers `leadingOperators`, then `strokes`, as content streams. */
-function* registerContentStreams(
-  context: PDFContext,
+/** Returns the compressed content stream of `leadingOperators`, then `strokes`. */
+function* encodeContent(
   leadingOperators: string,
   strokes: readonly Stroke[]
-): Generator<void, PDFRef[]> {
-  const streamRefs: PDFRef[] = []
-  let operators = leadingOperators + formatInkScale()
+): Generator<void, Uint8Array> {
+  const encoder = createContentEncoder()
+  encoder.writeText(leadingOperators + formatInkScale())
   let previous: Stroke | undefined
   for (const stroke of strokes) {
-    if (operators.length > MAX_STREAM_LENGTH) {
-      streamRefs.push(registerStream(context, operators))
-      operators = ''
-    }
     if (stroke.tool !== previous?.tool || stroke.color !== previous.color) {
-      operators += formatInkStyle(stroke)
+      encoder.writeText(formatInkStyle(stroke))
     }
-    operators += formatStroke(stroke)
+    writeStroke(encoder, stroke)
     previous = stroke
     yield
   }
-  return [...streamRefs, registerStream(context, operators)]
+  return encoder.finishStream()
 }
 
 /** Returns a function that writes one page: its background, then pictures, then ink. */
@@ -100,10 +88,10 @@ export function createPageWriter(
     const orderedStrokes = INK_LAYERS.flatMap((tool) =>
       strokes.filter((stroke) => stroke.tool === tool)
     )
-    const contents = await runtime.scheduler.runTask(
-      registerContentStreams(context, operators, orderedStrokes),
-      { priority: 'visible', signal }
-    )
+    const contents = await runtime.scheduler.runTask(encodeContent(operators, orderedStrokes), {
+      priority: 'visible',
+      signal,
+    })
 
     context.assign(
       pageRef,
@@ -113,7 +101,7 @@ export function createPageWriter(
         MediaBox: transformBox([0, 0, page.width + page.marginWidth, page.height], matrix),
         Rotate: view.rotation,
         Resources: { XObject: xObjects, ExtGState: INK_GRAPHICS_STATES },
-        Contents: contents,
+        Contents: context.register(context.stream(contents, { Filter: 'FlateDecode' })),
         Annots: annotationRefs,
         ...background?.entries,
       })
