@@ -1,5 +1,13 @@
 type BackupFailure =
-  | { reason: 'damaged' | 'notBackup' | 'newerVersion' | 'unsafePath' | 'recordingOpen' }
+  | {
+      reason:
+        | 'damaged'
+        | 'notBackup'
+        | 'multipleBackups'
+        | 'newerVersion'
+        | 'unsafePath'
+        | 'recordingOpen'
+    }
   | { reason: 'insufficientSpace'; missingByteCount: number }
 
 /** A backup or restore was refused for a cause that the user can act on. */

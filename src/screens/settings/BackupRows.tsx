@@ -19,6 +19,8 @@ export function BackupRows(): ReactElement {
   const { startBackup, backupDialog } = useBackup(null)
   const { runOperation, progressDialog } = useLongOperation()
   const [passwordRequest, setPasswordRequest] = useState<RestorePasswordDialogProps | null>(null)
+  // The picker copies a large file before any dialog shows, and a second restore must not start meanwhile.
+  const [isRestoring, setIsRestoring] = useState(false)
 
   function requestPassword(wasRejected: boolean): Promise<string | null> {
     return new Promise<string | null>((onAnswer) =>
@@ -27,6 +29,7 @@ export function BackupRows(): ReactElement {
   }
 
   async function startRestore(): Promise<void> {
+    setIsRestoring(true)
     try {
       const { addedCount, copyCount, skippedCount } = await restoreBackup(runtime, {
         runOperation,
@@ -43,6 +46,8 @@ export function BackupRows(): ReactElement {
       })
     } catch (error) {
       reportBackupError(runtime, error, t('backup.restoreFailed'))
+    } finally {
+      setIsRestoring(false)
     }
   }
 
@@ -56,12 +61,14 @@ export function BackupRows(): ReactElement {
             ? t('backup.neverBackedUp')
             : t('backup.lastBackup', { date: new Date(lastBackupAt) })
         }
+        isDisabled={isRestoring}
         onPress={startBackup}
       />
       <ListRow
         icon="archive-restore"
         title={t('backup.restoreFromBackup')}
-        caption={t('backup.restoreCaption')}
+        caption={t(isRestoring ? 'backup.opening' : 'backup.restoreCaption')}
+        isDisabled={isRestoring}
         onPress={startRestore}
       />
       {backupDialog}

@@ -1,5 +1,5 @@
 import type { Runtime } from '@/runtime/Runtime'
-import type { FilePath } from '@/services/FileStore'
+import type { FileEntry, FilePath } from '@/services/FileStore'
 import { CancellationError } from '@/utils/cancellation'
 import type { OperationRunner } from '@/utils/OperationRunner'
 import { BackupError, createDamageError } from '../BackupError'
@@ -48,26 +48,35 @@ async function extractEntries(
   }
 }
 
-/** Extracts the archive into `directory`, and checks that it has each entry that its manifest lists. */
+/** A desktop that zips an unzipped backup again puts its entries in a directory. */
+function findManifestDirectory(files: readonly FileEntry[]): FilePath {
+  const suffix = `/${MANIFEST_ENTRY}`
+  const manifests = files.filter(({ path }) => path.endsWith(suffix))
+  if (manifests.length === 1) return manifests[0].path.slice(0, -suffix.length)
+  throw new BackupError(
+    { reason: manifests.length === 0 ? 'notBackup' : 'multipleBackups' },
+    `The archive has ${manifests.length} entries named ${MANIFEST_ENTRY}`
+  )
+}
+
+/** Extracts the archive into `outputDirectory`, and checks that it has each entry that its manifest lists. */
 export async function extractBackup(
   runtime: Runtime,
   archivePath: FilePath,
-  directory: FilePath,
+  outputDirectory: FilePath,
   prompts: RestorePrompts
 ): Promise<ExtractedBackup> {
   const { fileStore } = runtime.services
-  await extractEntries(runtime, archivePath, directory, prompts)
+  await extractEntries(runtime, archivePath, outputDirectory, prompts)
 
-  const files = await fileStore.listFiles(directory)
-  const byteSizesByEntry = new Map(
-    files.map(({ path, byteSize }) => [path.slice(directory.length + 1), byteSize])
-  )
-  if (!byteSizesByEntry.has(MANIFEST_ENTRY))
-    throw new BackupError({ reason: 'notBackup' }, `The archive has no ${MANIFEST_ENTRY}`)
+  const files = await fileStore.listFiles(outputDirectory)
+  const directory = findManifestDirectory(files)
+  const byteSizesByPath = new Map(files.map(({ path, byteSize }) => [path, byteSize]))
   const manifest = parseManifest(await fileStore.readText(`${directory}/${MANIFEST_ENTRY}`))
   for (const file of manifest.notes.flatMap((note) => [...note.assets, ...note.chunks])) {
-    const hasWrongSize = 'byte_size' in file && file.byte_size !== byteSizesByEntry.get(file.entry)
-    if (hasWrongSize || !byteSizesByEntry.delete(file.entry)) {
+    const path = `${directory}/${file.entry}`
+    const hasWrongSize = 'byte_size' in file && file.byte_size !== byteSizesByPath.get(path)
+    if (hasWrongSize || !byteSizesByPath.delete(path)) {
       throw createDamageError(`entry ${file.entry} is missing, listed twice or of the wrong size`)
     }
   }

@@ -54,15 +54,13 @@ export async function writeBackupEntries(
 
     for (const { kind, file_path, created_at } of content.assets) {
       const { entry, path } = startEntry()
-      await fileStore.copyFile(file_path, path)
+      const byteSize = await fileStore.getByteSize(file_path)
+      // One missing file must not prevent the backup of everything else.
+      await (byteSize === null
+        ? fileStore.writeText(path, '')
+        : fileStore.copyFile(file_path, path))
       const extension = file_path.slice(file_path.lastIndexOf('.') + 1)
-      assets.push({
-        entry,
-        kind,
-        extension,
-        byte_size: (await fileStore.getByteSize(path)) ?? 0,
-        created_at,
-      })
+      assets.push({ entry, kind, extension, byte_size: byteSize ?? 0, created_at })
     }
     for (const { table, readChunk } of content.chunks) {
       const { entry, path } = startEntry()

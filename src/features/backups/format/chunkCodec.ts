@@ -56,21 +56,44 @@ function decodeValue(
   throw new Error(`column ${column} has an invalid value of type ${typeof value}`)
 }
 
-/** Checks the structure, the ranges and the references. SQLite checks its own constraints on insertion. */
-export function decodeChunk(table: ContentTable, chunk: string, ids: ReferencedIds): SqlRow[] {
-  const columns = listColumns(table)
+function mapRows<Row>(
+  table: ContentTable,
+  chunk: string,
+  convertValues: (values: unknown[]) => Row
+): Row[] {
+  const columnCount = listColumns(table).length
   try {
     return (JSON.parse(chunk) as unknown[]).map((values) => {
-      if (!Array.isArray(values) || values.length !== columns.length) {
-        throw new Error(`A row is not an array of ${columns.length} values`)
+      if (!Array.isArray(values) || values.length !== columnCount) {
+        throw new Error(`A row is not an array of ${columnCount} values`)
       }
-      const row: SqlRow = {}
-      columns.forEach(
-        (column, index) => (row[column[0]] = decodeValue(values[index], column[0], column[1], ids))
-      )
-      return row
+      return convertValues(values)
     })
   } catch (error) {
     throw createDamageError(`Invalid chunk of table ${table}: ${getErrorMessage(error)}`)
   }
+}
+
+/** Returns `chunk` without the values of `omittedColumns`. */
+export function omitColumns(
+  table: ContentTable,
+  chunk: string,
+  omittedColumns: readonly string[]
+): string {
+  const isKept = listColumns(table).map(([column]) => !omittedColumns.includes(column))
+  return JSON.stringify(
+    mapRows(table, chunk, (values) => values.filter((_, index) => isKept[index]))
+  )
+}
+
+/** Checks the structure, the ranges and the references. SQLite checks its own constraints on insertion. */
+export function decodeChunk(table: ContentTable, chunk: string, ids: ReferencedIds): SqlRow[] {
+  const columns = listColumns(table)
+  return mapRows(table, chunk, (values) => {
+    const row: SqlRow = {}
+    columns.forEach(
+      (column, index) => (row[column[0]] = decodeValue(values[index], column[0], column[1], ids))
+    )
+    return row
+  })
 }
