@@ -16,6 +16,11 @@
   display: none !important;
 }
 
+/* A browser finds, selects and focuses transparent content, such as the screens under the Lock screen. */
+[data-testid='protected-content'][aria-hidden='true'] {
+  visibility: hidden;
+}
+
 body {
   display: flex;
   flex-direction: column;

@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { createThemedStyles } from '@/theme/createThemedStyles'
-import { MIN_TOUCH_TARGET, radii, spacing, textStyles } from '@/theme/tokens'
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, radii, spacing, textStyles } from '@/theme/tokens'
 import { useTheme } from '@/theme/useTheme'
+import { ContentHiddenContext } from './ContentHiddenContext'
 import { Icon, type IconName } from './Icon'
 import { Typography } from './Typography'
 
@@ -39,6 +40,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme()
   const styles = useStyles()
+  const isContentHidden = use(ContentHiddenContext)
   const [isFocused, setIsFocused] = useState(false)
   return (
     <View style={styles.container}>
@@ -50,6 +52,8 @@ export function TextField({
       <View style={[styles.field, isFocused && styles.focused, !!errorMessage && styles.invalid]}>
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <TextInput
+          readOnly={isContentHidden}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           {...PRIVATE_INPUT_PROPS}
           aria-label={label}

@@ -75,7 +75,8 @@ export function TextPromptDialog({
       <TextField
         {...fieldProps}
         autoFocus
-        selectTextOnFocus
+        // The field mounts again after an unlock, when the next key must not replace the typed text.
+        selectTextOnFocus={value === initialValue}
         enterKeyHint="done"
         value={value}
         errorMessage={errorMessage}

@@ -8,6 +8,7 @@ import {
 } from 'react-native'
 import { DISABLED_OPACITY } from '@/theme/tokens'
 import { useTheme } from '@/theme/useTheme'
+import { ContentHiddenContext } from './ContentHiddenContext'
 import { PressGuardContext } from './PressGuardContext'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
@@ -31,6 +32,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const { colors } = useTheme()
   const isPressAllowed = use(PressGuardContext)
+  const isContentHidden = use(ContentHiddenContext)
   const pressStartMs = useRef<number | null>(null)
   return (
     <Pressable
@@ -38,7 +40,7 @@ export function Touchable({
       // VoiceOver and TalkBack announce a toggle as selected; ARIA calls the same state pressed.
       accessibilityState={{ selected: isSelected }}
       aria-pressed={isSelected}
-      disabled={isDisabled}
+      disabled={isDisabled || isContentHidden}
       onPressIn={(event) => {
         pressStartMs.current = performance.now()
         onPressIn?.(event)

@@ -8,6 +8,12 @@ export const COMPACT_WIDTH_BREAKPOINT = 700
 /** Lets the last row of a screen scroll clear of the recording pill. */
 export const LIST_END_PADDING = 80
 
+/** Text follows the system size up to 200%, which is Android's maximum and what WCAG requires. */
+export const MAX_FONT_SCALE = 2
+
+/** For the tabs and buttons of a panel, whose width does not follow the text size. */
+export const MAX_PANEL_CONTROL_FONT_SCALE = 1.3
+
 export const DISABLED_OPACITY = 0.4
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const

@@ -1,16 +1,18 @@
 import { useEffect, useRef } from 'react'
+import { useStore } from 'zustand'
 import { useAppState } from '@/runtime/useAppState'
 import { useRuntime } from '@/runtime/useRuntime'
 import { getLock } from '../stores/lock'
 
-/** Prompts as soon as the app is active, and only once: closing a prompt makes the app active again. */
+/** Prompts as soon as the app is active, once for each `lockCount`: closing a prompt also makes the app active. */
 export function useAutomaticUnlockPrompt(): void {
   const lock = getLock(useRuntime())
   const appState = useAppState()
-  const hasPromptedRef = useRef(false)
+  const lockCount = useStore(lock.store, (state) => state.lockCount)
+  const promptedLockCountRef = useRef<number | null>(null)
   useEffect(() => {
-    if (appState !== 'active' || hasPromptedRef.current) return
-    hasPromptedRef.current = true
+    if (appState !== 'active' || promptedLockCountRef.current === lockCount) return
+    promptedLockCountRef.current = lockCount
     void lock.unlockApp()
-  }, [lock, appState])
+  }, [lock, appState, lockCount])
 }

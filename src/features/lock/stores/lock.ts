@@ -11,6 +11,8 @@ export interface LockState {
   /** In the background behind one of the app's own prompts: hidden, but the return needs no authentication. */
   isCovered: boolean
   isAuthenticating: boolean
+  /** Increases each time that the user leaves the app, also while it is already locked. */
+  lockCount: number
   /** The result of the last unlock attempt since the app was locked. */
   unlockResult: AuthenticationResult | null
 }
@@ -27,9 +29,9 @@ export const getLock = memoizeByScope((runtime: Runtime) => {
     isLocked: isLockEnabled(),
     isCovered: false,
     isAuthenticating: false,
+    lockCount: 0,
     unlockResult: null,
   }))
-  let lockCount = 0
 
   function isLockEnabled(): boolean {
     return settings.store.getState().appLockEnabled
@@ -40,8 +42,8 @@ export const getLock = memoizeByScope((runtime: Runtime) => {
   }
 
   function lockApp(): void {
-    lockCount++
-    store.setState({ isLocked: true, isCovered: false, unlockResult: null })
+    const lockCount = store.getState().lockCount + 1
+    store.setState({ isLocked: true, isCovered: false, lockCount, unlockResult: null })
   }
 
   function handleBackground(): void {
@@ -60,10 +62,10 @@ export const getLock = memoizeByScope((runtime: Runtime) => {
 
   /** An authentication counts only if the app was not locked again while its prompt was open. */
   async function requestAuthentication(): Promise<AuthenticationResult> {
-    const initialLockCount = lockCount
+    const initialLockCount = store.getState().lockCount
     store.setState({ isAuthenticating: true })
     const result = await runSystemPrompt(() => authenticateOwner(runtime))
-    return lockCount === initialLockCount ? result : 'cancelled'
+    return store.getState().lockCount === initialLockCount ? result : 'cancelled'
   }
 
   /** Shows one of the app's own system prompts, which must not lock the app. */
@@ -100,7 +102,12 @@ export const getLock = memoizeByScope((runtime: Runtime) => {
         return
       }
       // The result can arrive before the app is active again, or after the user has left.
-      store.setState({ unlockResult, isLocked: false, isCovered: isInBackground(), isAuthenticating: false })
+      store.setState({
+        unlockResult,
+        isLocked: false,
+        isCovered: isInBackground(),
+        isAuthenticating: false,
+      })
       if (isInBackground()) handleBackground()
       // A failure to store this timestamp loses nothing, so it is not reported.
       await settings.saveSettings({ lastUnlockAt: clock.getWallTimeMs() }).catch(() => undefined)
