@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { createThemedStyles } from '@/theme/createThemedStyles'
-import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/useTheme'
 import { BUTTON_COLORS, type ButtonVariant } from './buttonVariants'
 import { Icon, type IconName } from './Icon'
@@ -11,12 +11,14 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string
   icon?: IconName
   variant?: ButtonVariant
+  maxFontSizeMultiplier?: number
 }
 
 export function Button({
   label,
   icon,
   variant = 'primary',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -36,7 +38,13 @@ export function Button({
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={18} color={content} />}
-      <Typography variant="label" color={content} align="center" style={styles.label}>
+      <Typography
+        variant="label"
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

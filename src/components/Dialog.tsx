@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radii, spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { FloatingCard } from './FloatingCard'
 import { Backdrop } from './modal/Backdrop'
 import { ModalLayer } from './modal/ModalLayer'
@@ -14,6 +15,7 @@ interface DialogProps {
   message?: string
   /** Buttons, aligned at the right, with the main action last. */
   actions?: ReactNode
+  /** At the default text size. */
   maxWidth?: number
   /** While true, a tap on the backdrop does not close the dialog. */
   ignoresBackdropPress?: boolean
@@ -34,6 +36,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement | null {
   const insets = useSafeAreaInsets()
+  const fontScale = useFontScale()
   if (!isVisible) return null
   return (
     <ModalLayer label={title} onClose={onClose}>
@@ -43,7 +46,7 @@ export function Dialog({
           style={[
             styles.card,
             {
-              maxWidth,
+              maxWidth: maxWidth * fontScale,
               marginTop: insets.top + spacing.lg,
               marginBottom: insets.bottom + spacing.lg,
             },

@@ -2,6 +2,7 @@ import { createContext, useRef, useState, type ReactElement, type ReactNode } fr
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import type { Rectangle, Size } from '@/types/geometry'
 import { FloatingCard } from './FloatingCard'
 import { Backdrop } from './modal/Backdrop'
@@ -14,6 +15,7 @@ export const CloseMenuContext = createContext<(() => void) | null>(null)
 interface PopoverMenuProps {
   /** The accessible name of the open menu. */
   label: string
+  /** At the default text size. */
   width?: number
   renderAnchor: (openMenu: () => void) => ReactNode
   /** Mounted only while the menu is open, so render the dialogs that its items open outside it. */
@@ -27,6 +29,7 @@ export function PopoverMenu({
   children,
 }: PopoverMenuProps): ReactElement {
   const insets = useSafeAreaInsets()
+  const scaledWidth = width * useFontScale()
   const anchorRef = useRef<View>(null)
   const [isOpen, setIsOpen] = useState(false)
   const [layout, setLayout] = useState<{ anchor: Rectangle; windowSize: Size } | null>(null)
@@ -54,7 +57,7 @@ export function PopoverMenu({
               <FloatingCard
                 style={[
                   styles.card,
-                  getMenuPosition(layout.anchor, width, layout.windowSize, insets),
+                  getMenuPosition(layout.anchor, scaledWidth, layout.windowSize, insets),
                 ]}
               >
                 <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">

@@ -19,7 +19,7 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
     <View style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => onBack()} />
       {title ? (
-        <Typography role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <Typography role="heading" variant="title" style={styles.title}>
           {title}
         </Typography>
       ) : null}

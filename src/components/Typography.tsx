@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
 import type { ColorToken } from '@/theme/palettes'
-import { textStyles } from '@/theme/tokens'
+import { MAX_FONT_SCALE, textStyles } from '@/theme/tokens'
 import { useTheme } from '@/theme/useTheme'
+
+/** At this scale a title is still larger than body text at `MAX_FONT_SCALE`. */
+const MAX_TITLE_FONT_SCALE = 1.5
 
 interface TypographyProps extends TextProps {
   variant?: keyof typeof textStyles
@@ -23,6 +26,7 @@ export function Typography({
   const { colors } = useTheme()
   return (
     <Text
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         styles[variant],
         { color: colors[color], textAlign: align },

@@ -9,11 +9,12 @@ import { createNote } from '@/features/notes/api/createNote'
 import type { ScreenProps } from '@/navigation/types'
 import { useRuntime } from '@/runtime/useRuntime'
 import { createThemedStyles } from '@/theme/createThemedStyles'
-import { useIsCompact } from '@/theme/useIsCompact'
+import { useFontScale } from '@/theme/useFontScale'
 import { Drawer } from './library/Drawer'
+import { getSidebarLayout } from './library/getSidebarLayout'
 import { LibraryHeader } from './library/LibraryHeader'
 import { NoteGrid } from './library/NoteGrid'
-import { Sidebar, SIDEBAR_WIDTH } from './library/Sidebar'
+import { Sidebar } from './library/Sidebar'
 import { useLibraryDialog } from './library/useLibraryDialog'
 import { useLibraryNotes } from './library/useLibraryNotes'
 
@@ -22,9 +23,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const runtime = useRuntime()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const isCompact = useIsCompact()
-  const contentWidth =
-    useWindowDimensions().width - insets.left - insets.right - (isCompact ? 0 : SIDEBAR_WIDTH)
+  const windowWidth = useWindowDimensions().width
+  const { sidebarWidth, isDrawer } = getSidebarLayout(windowWidth, useFontScale())
+  const contentWidth = windowWidth - insets.left - insets.right - (isDrawer ? 0 : sidebarWidth)
   const [selectedNotebookId, setSelectedNotebookId] = useState<number | null>(null)
   const [isDrawerOpen, setIsDrawerOpen] = useState(false)
   const { requestDialog, dialog } = useLibraryDialog(selectNotebook)
@@ -56,6 +57,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 
   const sidebar = (
     <Sidebar
+      width={sidebarWidth}
       selectedNotebookId={notebookId}
       onSelectNotebook={selectNotebook}
       onRequestDialog={requestDialog}
@@ -64,21 +66,21 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   )
   return (
     <View style={styles.screen}>
-      {!isCompact && sidebar}
+      {!isDrawer && sidebar}
       <View
         style={[
           styles.content,
           {
             paddingTop: insets.top,
             paddingRight: insets.right,
-            paddingLeft: isCompact ? insets.left : 0,
+            paddingLeft: isDrawer ? insets.left : 0,
           },
         ]}
       >
         <LibraryHeader
           title={notebook?.title ?? t('library.allNotes')}
           width={contentWidth}
-          onOpenDrawer={isCompact ? () => setIsDrawerOpen(true) : undefined}
+          onOpenDrawer={isDrawer ? () => setIsDrawerOpen(true) : undefined}
           onOpenSearch={() => navigation.navigate('Search')}
           onCreateNote={libraryNotes.notes?.length ? startNote : undefined}
         />
@@ -90,7 +92,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
           onRequestDialog={requestDialog}
         />
       </View>
-      {isCompact && isDrawerOpen && (
+      {isDrawer && isDrawerOpen && (
         <Drawer label={t('library.notebooks')} onClose={() => setIsDrawerOpen(false)}>
           {sidebar}
         </Drawer>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { getGridLayout } from './getGridLayout'
 import { SortMenu } from './SortMenu'
 
@@ -33,7 +34,7 @@ export function LibraryHeader({
 }: LibraryHeaderProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale
   const CreateButton = width >= MIN_LABELLED_BUTTON_WIDTH * fontScale ? Button : IconButton
   const searchAndSort = (
@@ -58,7 +59,7 @@ export function LibraryHeader({
         {onOpenDrawer && (
           <IconButton icon="panel-left" label={t('library.notebooks')} onPress={onOpenDrawer} />
         )}
-        <Typography role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <Typography role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </Typography>
         {isSingleRow && searchAndSort}

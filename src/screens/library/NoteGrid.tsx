@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/Skeleton'
 import { useScrollReset } from '@/components/useScrollReset'
 import { useDateFormatter } from '@/features/notes/hooks/useDateFormatter'
 import { LIST_END_PADDING, spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { splitIntoChunks } from '@/utils/splitIntoChunks'
 import { getGridLayout } from './getGridLayout'
 import { NoteCard } from './NoteCard'
@@ -32,10 +33,10 @@ export function NoteGrid({
 }: NoteGridProps): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
-  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const windowHeight = useWindowDimensions().height
   const formatDate = useDateFormatter()
   const listRef = useScrollReset<LibraryNote[]>(`${filter.notebookId}/${filter.sort}`)
-  const { columnCount, gap, cardWidth, thumbnailHeight } = getGridLayout(width, fontScale)
+  const { columnCount, gap, cardWidth, thumbnailHeight } = getGridLayout(width, useFontScale())
 
   if (hasFailed) return <ErrorState title={t('library.notesFailed')} onRetry={reloadNotes} />
   if (!notes) {

@@ -14,16 +14,15 @@ import { NotebookList } from './NotebookList'
 import { SidebarRow } from './SidebarRow'
 import type { DialogRequest } from './types'
 
-export const SIDEBAR_WIDTH = 264
-
 interface SidebarProps {
+  width: number
   selectedNotebookId: number | null
   onSelectNotebook: (notebookId: number | null) => void
   onRequestDialog: (request: DialogRequest) => void
   onOpenSettings: () => void
 }
 
-export function Sidebar({ onOpenSettings, ...listProps }: SidebarProps): ReactElement {
+export function Sidebar({ width, onOpenSettings, ...listProps }: SidebarProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -34,7 +33,7 @@ export function Sidebar({ onOpenSettings, ...listProps }: SidebarProps): ReactEl
       style={[
         styles.sidebar,
         {
-          width: SIDEBAR_WIDTH + insets.left,
+          width: width + insets.left,
           paddingLeft: insets.left + spacing.md,
           paddingTop: insets.top + spacing.lg,
           paddingBottom: insets.bottom + spacing.sm,

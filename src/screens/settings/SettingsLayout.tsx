@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { spacing } from '@/theme/tokens'
+import { LIST_END_PADDING, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/useTheme'
+
+const MAX_COLUMN_WIDTH = 680
 
 interface SettingsLayoutProps {
   title: string
@@ -15,7 +17,9 @@ export function SettingsLayout({ title, onBack, children }: SettingsLayoutProps)
   const { colors } = useTheme()
   return (
     <SafeAreaView style={[settingsStyles.screen, { backgroundColor: colors.surfaceSubtle }]}>
-      <ScreenHeader title={title} onBack={onBack} />
+      <View style={settingsStyles.header}>
+        <ScreenHeader title={title} onBack={onBack} />
+      </View>
       {children}
     </SafeAreaView>
   )
@@ -23,13 +27,13 @@ export function SettingsLayout({ title, onBack, children }: SettingsLayoutProps)
 
 export const settingsStyles = StyleSheet.create({
   screen: { flex: 1 },
-  /** The bottom padding lets the last row scroll clear of notices and the recording pill. */
+  header: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   column: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 680,
+    maxWidth: MAX_COLUMN_WIDTH,
     paddingHorizontal: spacing.lg,
-    paddingBottom: 3 * spacing.xxl,
+    paddingBottom: LIST_END_PADDING,
   },
   sections: { gap: spacing.xl },
 })

@@ -6,7 +6,7 @@ import { Typography } from '@/components/Typography'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { addPage } from '@/features/pages/commands/editPageList'
 import { createThemedStyles } from '@/theme/createThemedStyles'
-import { spacing } from '@/theme/tokens'
+import { MAX_PANEL_CONTROL_FONT_SCALE, spacing } from '@/theme/tokens'
 import { NoteTitle } from '../NoteTitle'
 import { PanelHeader } from '../panels/PanelHeader'
 import type { Panel } from '../panels/usePanels'
@@ -42,6 +42,7 @@ export function PageListPanel({
           variant="plain"
           icon="plus"
           label={t('editor.pages.add')}
+          maxFontSizeMultiplier={MAX_PANEL_CONTROL_FONT_SCALE}
           style={styles.addButton}
           onPress={() => addPage(session, 'grid')}
         />
