@@ -25,9 +25,8 @@ test.each([0, 300])(
   }
 )
 
-test('keeps continuous sound whole', () => {
-  const signal = createSignal(1000, [[0, 1000]])
-  expect(removeSilence(signal).samples).toEqual(signal)
+test('returns no samples for a steady hum', () => {
+  expect(removeSilence(createSignal(1000, [], 2000)).samples).toHaveLength(0)
 })
 
 test.each([0, 2000])('returns no samples for %i ms of near silence', (durationMs) => {

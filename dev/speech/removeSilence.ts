@@ -10,8 +10,6 @@ const NOISE_FLOOR_PERCENTILE = 0.1
 /** A distant speaker can be only 8 dB above the noise floor. */
 const NOISE_MARGIN_DECIBELS = 4
 const MIN_THRESHOLD_DECIBELS = -60
-/** The threshold stays this far below the loudest frame, whatever the noise floor. */
-const SPEECH_RANGE_DECIBELS = { min: 20, max: 35 }
 
 export interface CondensedAudio {
   samples: Int16Array<ArrayBuffer>
@@ -22,13 +20,7 @@ export interface CondensedAudio {
 function computeSpeechThreshold(frameLevels: number[]): number {
   const sortedLevels = Float64Array.from(frameLevels).sort()
   const noiseFloor = sortedLevels[Math.floor(sortedLevels.length * NOISE_FLOOR_PERCENTILE)]
-  const peak = sortedLevels[sortedLevels.length - 1]
-  const threshold = clampNumber(
-    noiseFloor + NOISE_MARGIN_DECIBELS,
-    peak - SPEECH_RANGE_DECIBELS.max,
-    peak - SPEECH_RANGE_DECIBELS.min
-  )
-  return Math.max(MIN_THRESHOLD_DECIBELS, threshold)
+  return Math.max(MIN_THRESHOLD_DECIBELS, noiseFloor + NOISE_MARGIN_DECIBELS)
 }
 
 /** Whisper invents words in silence, and spreads the times of real words across pauses. */

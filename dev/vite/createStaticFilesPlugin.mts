@@ -16,8 +16,13 @@ export function createStaticFilesPlugin(sourcePathsByUrl: ReadonlyMap<string, st
       const filePathsByUrl = new Map([...sourcePathsByUrl].flatMap(listFileEntries))
       server.middlewares.use((request, response, next) => {
         const filePath = filePathsByUrl.get(request.url ?? '')
-        if (filePath) createReadStream(filePath).on('error', next).pipe(response)
-        else next()
+        if (!filePath) return next()
+        // A module script needs its type, and a worker the page's isolation headers.
+        const contentType = filePath.endsWith('.js')
+          ? 'text/javascript'
+          : 'application/octet-stream'
+        response.writeHead(200, { ...server.config.server.headers, 'Content-Type': contentType })
+        createReadStream(filePath).on('error', next).pipe(response)
       })
     },
     writeBundle() {

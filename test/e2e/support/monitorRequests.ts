@@ -15,7 +15,7 @@ export function monitorRequests(page: Page, previewUrl: string) {
     const isStaticFile =
       url.origin === new URL(previewUrl).origin &&
       request.method() === 'GET' &&
-      (url.search === '' || request.isNavigationRequest())
+      (request.isNavigationRequest() || ['', 'opfs-disable='].includes(url.searchParams.toString()))
     if (isStaticFile) staticFilePaths.push(url.pathname)
     else otherRequests.push(`${request.method()} ${url}`)
   })
