@@ -1,4 +1,4 @@
-import { type SkCanvas, type SkPicture } from '@shopify/react-native-skia'
+import type { SkPicture } from '@shopify/react-native-skia'
 import { expandBounds } from '@/ink/geometry/bounds'
 import type { PageLayout } from '@/ink/layout/pageLayout'
 import { findFramesInRange } from '@/ink/layout/pageNavigation'

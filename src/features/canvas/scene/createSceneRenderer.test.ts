@@ -92,6 +92,8 @@ test.each(['pen', 'highlighter'])(
     const live = canvas.captureView().bytes
     expect(countDifferences(live, initial, 64)).toBeGreaterThan(1000)
     await canvas.sendStylus('up', points.slice(-1))
+    // Renders a frame before any tile has the stroke.
+    await canvas.viewport.stopMomentum()
     expect(countDifferences(canvas.captureView().bytes, live, 0)).toBe(0)
     await canvas.waitUntilIdle()
     expect(countDifferences(canvas.captureView().bytes, live, 64)).toBe(0)

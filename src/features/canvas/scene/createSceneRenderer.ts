@@ -153,7 +153,11 @@ export function createSceneRenderer(
   const subscriptions = [
     viewport.subscribeToChanges(requestRender),
     tools.store.subscribe(requestRender),
-    tools.overlay.subscribe(requestRender),
+    tools.overlay.subscribe(({ liveStroke }, previous) => {
+      // A finished stroke is already on screen, so one later frame can also show its tiles.
+      if (previous.liveStroke && !liveStroke) invalidateScene()
+      else requestRender()
+    }),
     player.store.subscribe(requestRender),
     player.subscribeToPosition(() => {
       if (player.store.getState().isReplayEnabled) requestRender()
