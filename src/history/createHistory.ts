@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export const MAX_UNDO_COMMAND_COUNT = 500
+const MAX_UNDO_COMMAND_COUNT = 500
 
 /** A reversible edit. Each method changes the state in memory and queues one batch, synchronously. */
 export interface Command {

@@ -6,5 +6,3 @@ export function createFakeDisk() {
     beforeWrite: (_operation: string) => {},
   }
 }
-
-export type FakeDisk = ReturnType<typeof createFakeDisk>
