@@ -21,6 +21,8 @@ import { TranscriptFallback } from './TranscriptFallback'
 
 /** Leaves the end of the previous segment visible above the anchor. */
 const INITIAL_SCROLL_PARAMS = { viewOffset: -96 }
+/** Each word is an element, so rows outside the viewport are costly. */
+const DRAW_DISTANCE = 250
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 }
 
 interface SegmentListProps {
@@ -105,6 +107,7 @@ function SegmentWindow({
       testID="transcript-list"
       data={segments}
       renderItem={renderSegment}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getSegmentKey}
       initialScrollIndex={anchorIndex > 0 ? anchorIndex : undefined}
       initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
