@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import type { Recording } from '@/features/recordings/types'
+import { isRecordingClosed } from '@/features/recordings/utils/isRecordingClosed'
 import { useRuntime } from '@/runtime/useRuntime'
 import type { AudioPosition } from '@/types/entities'
 import { useTranscriptStatus } from '../api/getTranscriptStatus'
@@ -53,7 +54,6 @@ export function RecordingTranscript({
     isCapturing: openRecordingId === recording.id,
     isQueueBusy: openRecordingId !== undefined || isOtherJobActive,
   })
-  const isClosed = recording.state === 'finished' || recording.state === 'failed'
   const hasText = status.segmentCount > 0
 
   return (
@@ -74,7 +74,7 @@ export function RecordingTranscript({
           onWordPress={handleWordPress}
         />
       )}
-      {isClosed && (
+      {isRecordingClosed(recording) && (
         <TranscriptActions
           canCorrect={hasText}
           isCorrecting={isCorrecting}

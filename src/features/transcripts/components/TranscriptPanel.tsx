@@ -22,7 +22,14 @@ export function TranscriptPanel({ onSeek, onExport }: TranscriptPanelProps): Rea
   const player = getPlayer(runtime)
   const recordingsQuery = useRecordings(noteId)
   const [shownId, setShownId] = useState(() => player.store.getState().recordingId)
-  useEffect(() => player.store.subscribe((state) => setShownId(state.recordingId)), [player])
+  useEffect(
+    () =>
+      player.store.subscribe(({ recordingId, isPlaying }, previous) => {
+        const hasStarted = isPlaying && !previous.isPlaying
+        if (hasStarted || recordingId !== previous.recordingId) setShownId(recordingId)
+      }),
+    [player]
+  )
 
   const recordings = recordingsQuery.data
   if (!recordings) return <TranscriptFallback query={recordingsQuery} />
