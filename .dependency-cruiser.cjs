@@ -7,25 +7,52 @@ const LAYERS = [
   ['ink', 'history', 'database', 'components'],
   ['services', 'types', 'theme', 'utils', 'i18n'],
 ]
+/** Directories of `src/features/`. Each imports only from later ones, so features form no cycle. */
+const FEATURES = [
+  'backups',
+  'exports',
+  'search',
+  'transcripts',
+  'ideas',
+  'canvas',
+  'drawing',
+  'playback',
+  'recordings',
+  'documents',
+  'pages',
+  'notes',
+  'notebooks',
+  'lock',
+  'settings',
+  'deletion',
+]
 const TEST_FILE = '\\.test\\.ts$'
 
 function createRule(name, from, to) {
-  return { name, severity: 'error', from: { pathNot: TEST_FILE, ...from }, to }
+  return { name, severity: 'error', from, to }
 }
 
 function createDirectoryPattern(directories) {
   return `^src/(${directories.join('|')})/`
 }
 
-module.exports = {
-  forbidden: [
-    ...LAYERS.slice(1).map((layer, index) =>
+function createLayerRules(layers) {
+  return layers
+    .slice(1)
+    .map((layer, index) =>
       createRule(
         `layer-${layer[0]}`,
         { path: createDirectoryPattern(layer) },
-        { path: createDirectoryPattern(LAYERS.slice(0, index + 1).flat()) }
+        { path: createDirectoryPattern(layers.slice(0, index + 1).flat()) }
       )
-    ),
+    )
+}
+
+module.exports = {
+  forbidden: [
+    ...createLayerRules(LAYERS),
+    ...createLayerRules(FEATURES.map((feature) => [`features/${feature}`])),
+    createRule('feature-is-listed', {}, { path: `^src/features/(?!(${FEATURES.join('|')})/)` }),
     createRule(
       'platform-imports-services-only',
       { path: '^src/platform/' },
@@ -43,13 +70,6 @@ module.exports = {
       { path: '^node_modules/(react|react-native)/' }
     ),
     createRule('no-module-cycle', {}, { circular: true }),
-    {
-      name: 'no-feature-cycle',
-      severity: 'error',
-      scope: 'folder',
-      from: { path: '^src/features/[^/]+$' },
-      to: { circular: true },
-    },
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
