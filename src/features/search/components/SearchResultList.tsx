@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react'
+import { useEffect, useMemo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -49,6 +49,17 @@ export function SearchResultList({
   const formatDate = useDateFormatter()
   const listRef = useScrollReset<Row>(queryText)
   const rows = useMemo(() => groups.flatMap(listGroupRows), [groups])
+  const endRowCountRef = useRef(0)
+
+  // FlatList reports its end once for each content height, which the next query's results can repeat.
+  useEffect(() => {
+    if (rows.length === endRowCountRef.current) onEndReached()
+  }, [rows, onEndReached])
+
+  function handleEndReached(): void {
+    endRowCountRef.current = rows.length
+    onEndReached()
+  }
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.type === 'match') {
@@ -93,7 +104,8 @@ export function SearchResultList({
         paddingHorizontal: spacing.md,
         paddingBottom: insets.bottom + LIST_END_PADDING,
       }}
-      onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
+      onEndReached={handleEndReached}
     />
   )
 }
