@@ -18,6 +18,12 @@ test('searching for a spoken word opens the note at the time it was said', async
   await expect(result.getByTestId('search-highlight')).toHaveText('budget')
   await result.click()
   await expect(page.getByTestId('playback-position')).toHaveText(/^0:04/)
+
+  // The Export sheet outlives its panel, which a narrow window collapses.
+  await app.getButton('Export').click()
+  await page.setViewportSize({ width: 375, height: 700 })
+  await expect(page.getByTestId('transcript-panel')).toBeHidden()
+  await expect(page.getByTestId('export-excerpt')).toContainText('budget')
 })
 
 test('results follow typing, and every match is reachable', async ({ app, page }) => {

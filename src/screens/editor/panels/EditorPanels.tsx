@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { ExportSheet } from '@/features/exports/components/ExportSheet'
 import type { AudioPosition } from '@/types/entities'
 import { PageListPanel } from '../pageList/PageListPanel'
 import { PANEL_MARGIN } from './getPanelLayout'
@@ -16,6 +17,7 @@ interface EditorPanelsProps {
 
 export function EditorPanels({ panels, hasTitle, onSeek }: EditorPanelsProps): ReactElement {
   const { pageList, transcript } = panels
+  const [exportedRecordingId, setExportedRecordingId] = useState<number | null>(null)
   return (
     <View style={styles.container}>
       {pageList.mode !== 'collapsed' && (
@@ -25,8 +27,15 @@ export function EditorPanels({ panels, hasTitle, onSeek }: EditorPanelsProps): R
       )}
       {transcript.mode !== 'collapsed' && (
         <ResizablePanel panel={transcript} testID="transcript-panel">
-          <TranscriptTabs panel={transcript} onSeek={onSeek} />
+          <TranscriptTabs panel={transcript} onSeek={onSeek} onExport={setExportedRecordingId} />
         </ResizablePanel>
+      )}
+      {/* Outside the panel, which a rotation can collapse during an export. */}
+      {exportedRecordingId !== null && (
+        <ExportSheet
+          recordingId={exportedRecordingId}
+          onClose={() => setExportedRecordingId(null)}
+        />
       )}
     </View>
   )

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
-import { ExportSheet } from '@/features/exports/components/ExportSheet'
 import { IdeaList } from '@/features/ideas/components/IdeaList'
 import { TranscriptPanel } from '@/features/transcripts/components/TranscriptPanel'
 import { createThemedStyles } from '@/theme/createThemedStyles'
@@ -17,13 +16,13 @@ const TABS = ['transcript', 'ideas'] as const
 interface TranscriptTabsProps {
   panel: Panel
   onSeek: (position: AudioPosition) => void
+  onExport: (recordingId: number) => void
 }
 
-export function TranscriptTabs({ panel, onSeek }: TranscriptTabsProps): ReactElement {
+export function TranscriptTabs({ panel, onSeek, onExport }: TranscriptTabsProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('transcript')
-  const [exportedRecordingId, setExportedRecordingId] = useState<number | null>(null)
   return (
     <>
       <PanelHeader panel={panel}>
@@ -49,15 +48,9 @@ export function TranscriptTabs({ panel, onSeek }: TranscriptTabsProps): ReactEle
         </View>
       </PanelHeader>
       {selectedTab === 'transcript' ? (
-        <TranscriptPanel onSeek={onSeek} onExport={setExportedRecordingId} />
+        <TranscriptPanel onSeek={onSeek} onExport={onExport} />
       ) : (
         <IdeaList />
-      )}
-      {exportedRecordingId !== null && (
-        <ExportSheet
-          recordingId={exportedRecordingId}
-          onClose={() => setExportedRecordingId(null)}
-        />
       )}
     </>
   )
