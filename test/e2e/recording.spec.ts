@@ -1,11 +1,6 @@
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
-import {
-  listRecordingRows,
-  readSeconds,
-  stopRecording,
-  waitForElapsedSeconds,
-} from './support/recorderDriver'
+import { listRecordingRows, readSeconds, waitForElapsedSeconds } from './support/recorderDriver'
 
 function drawLine(app, y) {
   return app.drawStroke([400, 450, 500].map((x) => ({ x, y })))
@@ -67,8 +62,11 @@ test('a marker tapped during a recording plays from its idea, and writing resume
   const { x, y } = await page.getByTestId('page-marker').first().boundingBox()
   await app.drawStroke([30, 80].map((offset) => ({ x: x + offset, y: y + 22 })))
   await expect(app.getButton('Pause recording')).toBeVisible()
-  await stopRecording(app)
-  expect(await listRecordingRows(app)).toHaveLength(1)
+  // Replay takes the position of Stop.
+  await app.getButton('Stop').dblclick({ delay: 100 })
+  await expect.poll(() => listRecordingRows(app)).toMatchObject([{ state: 'finished' }])
+  await expect(page.getByTestId('page-marker')).toHaveCount(2)
+  await expect(app.getButton('Play')).toBeVisible()
   expect(await app.queryDatabase('SELECT id FROM strokes WHERE recording_id')).toHaveLength(3)
 })
 

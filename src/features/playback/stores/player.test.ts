@@ -206,3 +206,13 @@ test('at its end, Replay includes ink that is later than the audio', async () =>
   await player.skipAudio(1)
   expect(player.getReplayPosition(session.noteId)).toEqual({ recordingId, audioOffsetMs: Infinity })
 })
+
+test('writing during a pause turns Replay off, since it would hide the new ink', async () => {
+  const { session, player, recorder, recordFor, drawLine } = await createAudioTestSession()
+  await recordFor(5000)
+  await recorder.pauseRecording()
+  await toggleReplay(session)
+  expect(player.store.getState().isReplayEnabled).toBe(true)
+  await drawLine(100, 100)
+  expect(player.store.getState().isReplayEnabled).toBe(false)
+})

@@ -122,20 +122,25 @@ export const getPlayer = memoizeByScope((runtime: Runtime) => {
     if (store.getState().isPlaying && !canPlay()) void pausePlayback()
   }
 
+  /** Replay would hide the ink that is being written. */
+  function disableReplayIfRecording(): void {
+    const { noteId, isReplayEnabled } = store.getState()
+    if (isReplayEnabled && recorder.store.getState().openRecording?.noteId === noteId) {
+      store.setState({ isReplayEnabled: false })
+    }
+  }
+
   function closePlayer(): Promise<void> {
     storedDurationMs = 0
     return stopAt(0, CLOSED_STATE)
   }
 
   lock.store.subscribe(pauseIfBlocked)
-  recorder.store.subscribe(({ status, openRecording }) => {
+  recorder.store.subscribe(({ status }) => {
     pauseIfBlocked()
-    // Replay would hide the ink that is being written.
-    const { noteId, isReplayEnabled } = store.getState()
-    if (isReplayEnabled && openRecording?.noteId === noteId && status !== 'paused') {
-      store.setState({ isReplayEnabled: false })
-    }
+    if (status !== 'paused') disableReplayIfRecording()
   })
+  recorder.subscribeToPenDown(disableReplayIfRecording)
   runtime.onDispose(() => void transport.updateTarget({ filePath: null }))
 
   return {

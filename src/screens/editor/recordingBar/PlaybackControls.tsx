@@ -9,6 +9,7 @@ import { toggleReplay } from '@/features/playback/api/resumePlayback'
 import { usePlayerState } from '@/features/playback/hooks/usePlayerState'
 import { getPlayer, SKIP_SECONDS } from '@/features/playback/stores/player'
 import { spacing } from '@/theme/tokens'
+import { DoubleTapGuard } from './DoubleTapGuard'
 import { PlayButton } from './PlayButton'
 import { RecordingsMenu } from './RecordingsMenu'
 import { SkipButton } from './SkipButton'
@@ -33,30 +34,33 @@ export function PlaybackControls({ width }: { width: number }): ReactElement {
         {hasSkipForward && <SkipButton direction={1} />}
         {hasSpeed && <SpeedButton />}
       </View>
-      <ReplayButton
-        icon="signature"
-        variant={isReplayEnabled ? 'tinted' : 'secondary'}
-        label={t('recording.replay')}
-        isSelected={isReplayEnabled}
-        style={styles.replay}
-        onPress={() => toggleReplay(session)}
-      />
-      <RecordingsMenu
-        foldedControls={
-          !hasSpeed && (
-            <>
-              <SpeedPicker />
-              {!hasSkipForward && (
-                <MenuItem
-                  icon="rotate-cw"
-                  label={t('recording.skipForward', { seconds: SKIP_SECONDS })}
-                  onPress={() => getPlayer(session.runtime).skipAudio(1)}
-                />
-              )}
-            </>
-          )
-        }
-      />
+      {/* These replace Stop, and Replay would play the recording aloud. */}
+      <DoubleTapGuard>
+        <ReplayButton
+          icon="signature"
+          variant={isReplayEnabled ? 'tinted' : 'secondary'}
+          label={t('recording.replay')}
+          isSelected={isReplayEnabled}
+          style={styles.replay}
+          onPress={() => toggleReplay(session)}
+        />
+        <RecordingsMenu
+          foldedControls={
+            !hasSpeed && (
+              <>
+                <SpeedPicker />
+                {!hasSkipForward && (
+                  <MenuItem
+                    icon="rotate-cw"
+                    label={t('recording.skipForward', { seconds: SKIP_SECONDS })}
+                    onPress={() => getPlayer(session.runtime).skipAudio(1)}
+                  />
+                )}
+              </>
+            )
+          }
+        />
+      </DoubleTapGuard>
     </>
   )
 }
