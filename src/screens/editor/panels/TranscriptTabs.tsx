@@ -6,7 +6,7 @@ import { Typography } from '@/components/Typography'
 import { IdeaList } from '@/features/ideas/components/IdeaList'
 import { TranscriptPanel } from '@/features/transcripts/components/TranscriptPanel'
 import { createThemedStyles } from '@/theme/createThemedStyles'
-import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
+import { MAX_PANEL_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
 import type { AudioPosition } from '@/types/entities'
 import { PanelHeader } from './PanelHeader'
 import type { Panel } from './usePanels'
@@ -39,6 +39,7 @@ export function TranscriptTabs({ panel, onSeek, onExport }: TranscriptTabsProps)
                 variant="bodyStrong"
                 color={tab === selectedTab ? 'actionText' : 'textSecondary'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_PANEL_CONTROL_FONT_SCALE}
               >
                 {t(`editor.panels.${tab}Tab`)}
               </Typography>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { getLabelEditor } from '@/features/ideas/stores/labelEditor'
@@ -9,6 +9,7 @@ import { CaptureStatus } from '@/features/recordings/components/CaptureStatus'
 import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { PlayButton } from './PlayButton'
 
 /** The bar width from which each button shows its label. */
@@ -20,7 +21,7 @@ export function CaptureControls({ width }: { width: number }): ReactElement {
   const session = useNoteSession()
   const recorder = getRecorder(session.runtime)
   const isPaused = useRecorderState(({ status }) => status === 'paused')
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const PauseButton = width >= MIN_LABEL_WIDTHS.pause * fontScale ? Button : IconButton
   const StopButton = width >= MIN_LABEL_WIDTHS.stop * fontScale ? Button : IconButton
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { MenuItem } from '@/components/MenuItem'
@@ -9,6 +9,7 @@ import { toggleReplay } from '@/features/playback/api/resumePlayback'
 import { usePlayerState } from '@/features/playback/hooks/usePlayerState'
 import { getPlayer, SKIP_SECONDS } from '@/features/playback/stores/player'
 import { spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { DoubleTapGuard } from './DoubleTapGuard'
 import { PlayButton } from './PlayButton'
 import { RecordingsMenu } from './RecordingsMenu'
@@ -22,7 +23,7 @@ export function PlaybackControls({ width }: { width: number }): ReactElement {
   const { t } = useTranslation()
   const session = useNoteSession()
   const isReplayEnabled = usePlayerState((state) => state.isReplayEnabled)
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const hasSkipForward = width >= MIN_WIDTHS.skipForward
   const hasSpeed = width >= MIN_WIDTHS.speed
   const ReplayButton = width >= MIN_WIDTHS.replayLabel * fontScale ? Button : IconButton

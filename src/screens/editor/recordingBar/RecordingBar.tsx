@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Typography } from '@/components/Typography'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { useRecordings } from '@/features/recordings/api/listRecordings'
 import { RecordButton } from '@/features/recordings/components/RecordButton'
 import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { getBarVisibility } from './barVisibility'
 import { CaptureControls } from './CaptureControls'
 import { PlaybackControls } from './PlaybackControls'
@@ -21,7 +22,7 @@ const MIN_RECORD_LABEL_WIDTH = 485
 export function RecordingBar({ width }: { width: number }): ReactElement {
   const { t } = useTranslation()
   const { runtime, noteId } = useNoteSession()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const isRecordingHere = useRecorderState(({ openRecording }) => openRecording?.noteId === noteId)
   const isStarting = useRecorderState(({ status }) => status === 'starting')
   // The row of a recording that is starting exists before its capture does.
