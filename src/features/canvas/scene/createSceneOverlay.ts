@@ -5,7 +5,7 @@ import { getPlayer } from '@/features/playback/stores/player'
 import type { PageLayout } from '@/ink/layout/pageLayout'
 import { NO_FILTER, type InkFilter } from '@/ink/rendering/inkFilter'
 import type { InkTile } from '@/ink/tiles/createInkTile'
-import type { AudioPosition, InkTool } from '@/types/entities'
+import type { InkTool } from '@/types/entities'
 import type { ItemImages } from './createItemImages'
 import { createOverlayInk, type OverlaySources } from './createOverlayInk'
 import type { ScenePlan } from './createPageStack'
@@ -23,16 +23,6 @@ export interface SceneOverlay {
   listTiles(): readonly InkTile[]
   drawLayer(canvas: SkCanvas, layer: InkTool, layout: PageLayout, space: SceneSpace): void
   dispose(): void
-}
-
-function readReplayPosition({ runtime, noteId }: NoteSession): AudioPosition | null {
-  const player = getPlayer(runtime)
-  const state = player.store.getState()
-  if (!state.isReplayEnabled || state.noteId !== noteId || state.recordingId === null) return null
-  const positionMs = player.getPositionMs()
-  // A stroke can end after its recording does.
-  const hasEnded = positionMs >= player.getDurationMs()
-  return { recordingId: state.recordingId, audioOffsetMs: hasEnded ? Infinity : positionMs }
 }
 
 /** `onTilesChange` runs when `listTiles` has changed. */
@@ -61,7 +51,7 @@ export function createSceneOverlay(
         onTilesChange()
       }
       filter = {
-        replayPosition: readReplayPosition(session),
+        replayPosition: getPlayer(session.runtime).getReplayPosition(session.noteId),
         fadesUnlinkedInk: tools.store.getState().activeTool === 'seek',
         hiddenItems: selectionItem?.setTransform(selectionTransform) ?? null,
       }
