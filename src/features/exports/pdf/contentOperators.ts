@@ -8,6 +8,7 @@ import { buildStrokeOutline } from '@/ink/rendering/strokeOutline'
 import { lightPalette } from '@/theme/palettes'
 import type { InkTool, Page } from '@/types/entities'
 import type { ContentEncoder, PathOperator } from './createContentEncoder'
+import type { PageBox } from './pageGeometry'
 
 // Operators are formatted as text: pdf-lib would allocate one object for each operand. All of them
 // are in the note's page coordinates.
@@ -55,6 +56,10 @@ export function formatPaperLines({ background, width, height, marginWidth }: Pag
 
 export function formatXObject(resourceName: string, matrix: readonly number[]): string {
   return `q ${formatOperator('cm', matrix)}/${resourceName} Do Q\n`
+}
+
+export function clipOperators(operators: string, [minX, minY, maxX, maxY]: PageBox): string {
+  return `q ${formatOperator('re', [minX, minY, maxX - minX, maxY - minY])}W n\n${operators}Q\n`
 }
 
 export function formatImage(image: ImageItem, resourceName: string): string {

@@ -5,6 +5,7 @@ import { INK_LAYERS } from '@/ink/rendering/inkPaint'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Page } from '@/types/entities'
 import {
+  clipOperators,
   formatImage,
   formatInkScale,
   formatInkStyle,
@@ -67,18 +68,19 @@ export function createPageWriter(
     const matrix = getPageMatrix(page, view)
 
     const xObjects: Record<string, PDFObject | undefined> = { background: background?.form }
-    let operators = background ? '/background Do\n' : ''
+    let backgroundOperators = background ? '/background Do\n' : ''
     const annotationRefs: PDFRef[] = []
     for (const [index, { dictionary, opaqueAppearance }] of background?.annotations.entries() ??
       []) {
       // Viewers draw annotations above the page, where they would hide ink and pictures.
       if (opaqueAppearance && strokes.length + images.length > 0) {
         xObjects[`annotation${index}`] = opaqueAppearance.form
-        operators += formatXObject(`annotation${index}`, opaqueAppearance.matrix)
+        backgroundOperators += formatXObject(`annotation${index}`, opaqueAppearance.matrix)
       } else {
         annotationRefs.push(context.register(dictionary))
       }
     }
+    let operators = clipOperators(backgroundOperators, view.cropBox)
     operators += formatOperator('cm', matrix) + formatPaperLines(page)
     for (const image of images) {
       const resourceName = `image${image.assetId}`

@@ -10,9 +10,10 @@ import {
   type PDFPageLeaf,
   type PDFRef,
 } from '@cantoo/pdf-lib'
+import { intersectBoxes, type PageBox } from '../pageGeometry'
 import type { ObjectCopier } from './createObjectCopier'
 import { findOpaqueAppearance, type Appearance } from './findOpaqueAppearance'
-import { lookupElements, lookupEntries, lookupPath } from './pdfObjects'
+import { lookupElements, lookupEntries, lookupPath, readBox } from './pdfObjects'
 
 /** Entries that lead to other pages, to their form fields, or to scripts. */
 const OMITTED_KEYS = [
@@ -65,13 +66,19 @@ function collectNamedDestinations(catalog: PDFCatalog): Map<string | null, PDFOb
   return destinations
 }
 
+/** A writing margin extends the page, and would reveal such an annotation. */
+function isOutsideCropBox(annotation: PDFObject | undefined, cropBox: PageBox): boolean {
+  const box = readBox(lookupPath(annotation, 'Rect'))
+  return box !== null && !intersectBoxes(box, cropBox)
+}
+
 /** Returns a function that copies a page's annotations. Links are kept if they lead to a URI or to an exported page. */
 export function createAnnotationCopier({
   catalog,
   target,
   copyObject,
   targetPageRefs,
-}: AnnotationCopierOptions): (page: PDFPageLeaf) => CopiedAnnotation[] {
+}: AnnotationCopierOptions): (page: PDFPageLeaf, cropBox: PageBox) => CopiedAnnotation[] {
   const namedDestinations = collectNamedDestinations(catalog)
 
   function copyDestination(link: PDFDict): PDFArray | null {
@@ -108,5 +115,8 @@ export function createAnnotationCopier({
     return [{ dictionary: copy, opaqueAppearance }]
   }
 
-  return (page) => lookupElements(lookupPath(page, 'Annots')).flatMap(copyAnnotation)
+  return (page, cropBox) =>
+    lookupElements(lookupPath(page, 'Annots'))
+      .filter((annotation) => !isOutsideCropBox(annotation, cropBox))
+      .flatMap(copyAnnotation)
 }

@@ -1,5 +1,5 @@
 import { PDFDict, PDFName, PDFRef, type PDFObject } from '@cantoo/pdf-lib'
-import { hasArea, transformBox, type Matrix, type PageBox } from '../pageGeometry'
+import { hasArea, transformBox, type Matrix } from '../pageGeometry'
 import { lookupElements, lookupPath, readBox, readNumber } from './pdfObjects'
 
 /** Annotation types that can hide what lies below them. */
@@ -15,9 +15,8 @@ const VIEWER_FLAGS = 2 | 16 | 32
 export interface Appearance {
   /** The reference of a form XObject. */
   form: PDFObject
-  /** Maps `form` to `box`. */
+  /** Maps `form` to the annotation's rectangle. */
   matrix: Matrix
-  box: PageBox
 }
 
 function findAppearanceRef(annotation: PDFDict): PDFObject | undefined {
@@ -46,7 +45,6 @@ export function findOpaqueAppearance(annotation: PDFDict): Appearance | null {
   const scaleY = (box[3] - box[1]) / (drawnBox[3] - drawnBox[1])
   return {
     form,
-    box,
     matrix: [scaleX, 0, 0, scaleY, box[0] - scaleX * drawnBox[0], box[1] - scaleY * drawnBox[1]],
   }
 }

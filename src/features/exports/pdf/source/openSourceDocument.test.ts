@@ -1,8 +1,9 @@
 import { decodePDFRawStream, PDFDocument, PDFName, PDFRawStream, PDFString } from '@cantoo/pdf-lib'
 import { describe, expect, it } from 'vitest'
+import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
 import { deletePage } from '@/features/pages/commands/editPageList'
 import { createTestSession } from '../../../../../test/support/createTestRuntime'
-import { exportPdfBytes, importPdfBytes } from '../../../../../test/support/noteEditing'
+import { drawOnPage, exportPdfBytes, importPdfBytes } from '../../../../../test/support/noteEditing'
 import { getPixelColor, readPdfPages } from '../../../../../test/support/pdfRendering'
 
 /** Three slides that share their resources. Everything that only slide 2 shows contains `SECRET`. */
@@ -119,5 +120,27 @@ describe('exporting imported pages', () => {
       { subtype: 'Text', contentsObj: { str: 'A comment' } },
       { subtype: 'Widget' },
     ])
+  })
+
+  it('keeps annotations outside the crop box out of the writing margin', async () => {
+    const document = await PDFDocument.create()
+    const addObject = (entries) => document.context.register(document.context.obj(entries))
+    const page = document.addPage([400, 200])
+    page.setCropBox(0, 0, 200, 200)
+    const N = document.context.register(
+      document.context.stream('1 0 0 rg 0 0 1 1 re f', { Subtype: 'Form', BBox: [0, 0, 1, 1] })
+    )
+    page.node.addAnnot(addObject({ Subtype: 'Square', Rect: [150, 50, 250, 150], AP: { N } }))
+    page.node.addAnnot(addObject({ Subtype: 'Text', Rect: [220, 10, 240, 30] }))
+    const { session } = await createTestSession()
+    await importPdfBytes(session, await document.save())
+    await setWritingMargin(session, true)
+    drawOnPage(session, 0, [[10, 10]])
+
+    const [{ size, raster, annotations }] = await readPdfPages(await exportPdfBytes(session))
+    expect(size).toEqual([280, 200])
+    expect(getPixelColor(raster, 175, 100)).toEqual([255, 0, 0])
+    expect(getPixelColor(raster, 225, 100)).toEqual([255, 255, 255])
+    expect(annotations).toEqual([])
   })
 })

@@ -1,19 +1,18 @@
 import {
   mergeUint8Arrays,
-  ParseSpeeds,
   PDFArray,
-  PDFDocument,
   PDFName,
+  PDFPageLeaf,
   typedArrayFor,
   type PDFContext,
   type PDFObject,
-  type PDFPageLeaf,
   type PDFRawStream,
   type PDFRef,
 } from '@cantoo/pdf-lib'
 import { intersectBoxes, type PageBox, type PageView } from '../pageGeometry'
 import { createAnnotationCopier, type CopiedAnnotation } from './createAnnotationCopier'
 import { createObjectCopier } from './createObjectCopier'
+import { parseCatalog } from './parseCatalog'
 import {
   decodeStream,
   isStream,
@@ -83,15 +82,10 @@ export async function openSourceDocument(
   target: PDFContext,
   exportedPageRefs: ReadonlyMap<number, PDFRef>
 ): Promise<SourceDocument> {
-  const document = await PDFDocument.load(bytes, {
-    // Opens a file that has only an owner password.
-    password: '',
-    updateMetadata: false,
-    parseSpeed: ParseSpeeds.Medium,
-  })
-  const { catalog, context } = document
-  const pages = document.getPages().map((page) => page.node)
-  const copyObject = createObjectCopier(context, target, {
+  const catalog = await parseCatalog(bytes)
+  const pages: PDFPageLeaf[] = []
+  catalog.Pages().traverse((node) => node instanceof PDFPageLeaf && pages.push(node))
+  const copyObject = createObjectCopier(catalog.context, target, {
     // Finding unused resources decompresses every content stream.
     omitsUnusedResources: exportedPageRefs.size < pages.length,
   })
@@ -123,7 +117,7 @@ export async function openSourceDocument(
       return {
         ...view,
         form: target.register(copyObject(convertPageToForm(page, view.cropBox))),
-        annotations: copyAnnotations(page),
+        annotations: copyAnnotations(page, view.cropBox),
         entries: { Group, UserUnit },
       }
     },
