@@ -1,4 +1,7 @@
+import { listIdeaContinuationPageIds } from '@/features/drawing/api/listIdeaContinuationPageIds'
+import { getInkEditor } from '@/features/drawing/stores/inkEditor'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
+import { getToolController } from '@/features/drawing/stores/toolController'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { deletePage } from '@/features/pages/commands/editPageList'
@@ -13,11 +16,14 @@ export async function deleteLoadedPage(session: NoteSession, pageId: number): Pr
   session.onClose(() => {
     void waitForState(database.writeStatus, ({ failure }) => !failure).then(releasePage)
   })
-  await pageContents.loadPage(pageId)
+  const content = await pageContents.loadPage(pageId)
+  const continuationPageIds = await listIdeaContinuationPageIds(session.runtime, pageId)
+  await Promise.all(continuationPageIds.map(pageContents.loadPage))
 
   const index = findPageIndex(getPageList(session).store.getState().pages, pageId)
   if (index < 0 || !isSessionOpen(session)) return
-  deletePage(session, index)
+  getToolController(session).finishGesture()
+  deletePage(session, index, getInkEditor(session).createHandoverCommand(content))
   notices.showNotice({
     tone: 'info',
     message: i18n.t('editor.pages.deleted'),

@@ -9,7 +9,7 @@ import { invertEdit, mergeEdits } from '@/ink/commands/pageEdits'
 import { getPageLayout } from '@/ink/layout/pageLayout'
 import type { PageContent } from '@/ink/model/createPageContent'
 import type { PageEdit } from '@/ink/model/PageEdit'
-import { countItems, getItemBounds } from '@/ink/model/pageItems'
+import { countItems, getItemBounds, NO_ITEMS } from '@/ink/model/pageItems'
 import { createEmitter } from '@/utils/createEmitter'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { createUuid } from '@/utils/uuid'
@@ -42,10 +42,14 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       .catch((error) => runtime.notices.reportError(error, runtime.i18n.t('common.saveFailed')))
   }
 
-  function runHistoryStep(edits: readonly PageEdit[]): void {
+  function applyAndSaveEdits(edits: readonly PageEdit[]): void {
     historySteps.emitEvent()
     saveEdits(edits)
     edits.forEach(contents.applyEdit)
+  }
+
+  function runHistoryStep(edits: readonly PageEdit[]): void {
+    applyAndSaveEdits(edits)
     const { pageId, removed, added } = edits.find((edit) => countItems(edit.added) > 0) ?? edits[0]
     const bounds = getItemBounds(countItems(added) > 0 ? added : removed)
     getPageList(session).showPage({ pageId, bounds })
@@ -104,6 +108,21 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       const transaction = beginTransaction(prerequisites)
       edits.forEach(transaction.applyEdit)
       transaction.commitEdits()
+    },
+    /** Moves the markers of `deletedPage` to the cached pages on which their ideas continue, if any do. */
+    createHandoverCommand(deletedPage: PageContent): Command | undefined {
+      const { pageId } = deletedPage
+      const edits = mergeEdits(
+        buildIdeaHandovers(
+          [{ pageId, removed: deletedPage.listItems(), added: NO_ITEMS }],
+          listCachedPages().filter((page) => page.pageId !== pageId)
+        )
+      )
+      if (edits.length === 0) return undefined
+      return {
+        applyEdit: () => applyAndSaveEdits(edits),
+        revertEdit: () => applyAndSaveEdits(edits.map(invertEdit)),
+      }
     },
     /** Reports an undo or redo of ink or pictures before it changes anything. */
     subscribeToHistorySteps: historySteps.addListener,

@@ -1,9 +1,11 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
+import { listIdeas } from '@/features/ideas/api/listIdeas'
 import { getPlayer } from '@/features/playback/stores/player'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSettings } from '@/features/settings/stores/settings'
 import { deleteLoadedPage } from '@/workflows/deleteLoadedPage'
 import { createInkTestSession } from '../../../../test/support/createInkTestSession'
+import { getPageContents } from './pageContents'
 
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers())
@@ -97,6 +99,28 @@ describe('ideas', () => {
     await deleteLoadedPage(session, ink.getPageIds()[0])
     await drawLine(100, 300)
     expect(getIdeaStarts()).toEqual([true])
+  })
+
+  test('deleting a page hands its marker to an unloaded page that continues the idea', async () => {
+    const { ink, runtime, session, drawLine, readStoredPages } = await createRecordingSession(2)
+    await drawLine(100, 1000)
+    await drawLine(200, 2000)
+    await drawLine(1300, 300)
+    await drawLine(1400, 300)
+    const [firstPageId, secondPageId] = ink.getPageIds()
+    const initialPages = await readStoredPages()
+    getPageContents(runtime).forgetPage(secondPageId)
+
+    await deleteLoadedPage(session, firstPageId)
+    const remainingPages = await readStoredPages()
+    expect(await listIdeas(runtime, session.noteId)).toMatchObject([
+      { pageId: secondPageId, audioOffsetMs: 3320 },
+    ])
+    session.history.undoCommand()
+    expect(await readStoredPages()).toEqual(initialPages)
+    expect(await ink.loadPages()).toEqual(initialPages)
+    session.history.redoCommand()
+    expect(await readStoredPages()).toEqual(remainingPages)
   })
 
   test('a duplicate adds no marker', async () => {

@@ -148,7 +148,7 @@ describe('page list edits', () => {
     const deck = await createSlideDeck(3)
     const edits = {
       add: (session, index) => addPage(session, 'blank', getPages(session)[index].id),
-      delete: deletePage,
+      delete: (session, index) => deletePage(session, index),
       move: movePage,
       draw: (session, index) => drawOnPage(session, index, [[20, 20]]),
       addMargin: (session) => setWritingMargin(session, true),

@@ -1,5 +1,6 @@
 import { DEFAULT_PAGE_SIZE } from '@/features/notes/api/createNote'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import type { Command } from '@/history/createHistory'
 import type { Page, PageBackground } from '@/types/entities'
 import type { Size } from '@/types/geometry'
 import { buildPageMove } from '../api/pageStatements'
@@ -27,13 +28,11 @@ export function addPage(
 }
 
 /** A note always has a page, so an empty one replaces the only page. */
-export function deletePage(session: NoteSession, index: number): void {
+export function deletePage(session: NoteSession, index: number, dependentCommand?: Command): void {
   const { pages } = getPageList(session).store.getState()
-  splicePages(session, {
-    index,
-    removedPages: [pages[index]],
-    insertedPages: pages.length === 1 ? [createPaperPage(session, 'grid', DEFAULT_PAGE_SIZE)] : [],
-  })
+  const insertedPages =
+    pages.length === 1 ? [createPaperPage(session, 'grid', DEFAULT_PAGE_SIZE)] : []
+  splicePages(session, { index, removedPages: [pages[index]], insertedPages }, dependentCommand)
 }
 
 export function movePage(session: NoteSession, fromIndex: number, toIndex: number): void {

@@ -2,6 +2,7 @@ import type { QueryTopic } from '@/database/QueryTopic'
 import type { Statement } from '@/database/statements'
 import { commitNoteEdit } from '@/features/notes/api/commitNoteEdit'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import type { Command } from '@/history/createHistory'
 import type { Page } from '@/types/entities'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { buildPageDeletion, buildPageRestoration } from '../api/deletedPageStatements'
@@ -63,22 +64,35 @@ function restoreSplice(session: NoteSession, splice: PageSplice): void {
 }
 
 /** Shows a splice whose batch is already queued or committed, and makes it undoable. */
-function executeSavedSplice(session: NoteSession, splice: PageSplice): void {
+function executeSavedSplice(
+  session: NoteSession,
+  splice: PageSplice,
+  dependentCommand?: Command
+): void {
   const { index, removedPages, insertedPages } = splice
   let wasReverted = false
   session.history.executeCommand({
-    applyEdit: () => (wasReverted ? restoreSplice : showSplice)(session, splice),
+    applyEdit() {
+      if (wasReverted) restoreSplice(session, splice)
+      else showSplice(session, splice)
+      dependentCommand?.applyEdit()
+    },
     revertEdit() {
       wasReverted = true
+      dependentCommand?.revertEdit()
       restoreSplice(session, { index, removedPages: insertedPages, insertedPages: removedPages })
     },
   })
 }
 
-/** Applies `splice` at once. Its inserted pages are new. */
-export function splicePages(session: NoteSession, splice: PageSplice): void {
+/** Applies `splice` at once. Its inserted pages are new. `dependentCommand` shares its undo step. */
+export function splicePages(
+  session: NoteSession,
+  splice: PageSplice,
+  dependentCommand?: Command
+): void {
   session.saveEdit(buildSpliceStatements(session.noteId, splice), SPLICE_TOPICS)
-  executeSavedSplice(session, splice)
+  executeSavedSplice(session, splice, dependentCommand)
 }
 
 /** Applies `splice` only once it is committed, in one batch after `leadingStatements`. Rejects without any change. */
