@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
+import { createEmitter, type Unsubscribe } from '@/utils/createEmitter'
 
 const MAX_UNDO_COMMAND_COUNT = 500
 
@@ -19,11 +20,14 @@ export interface History {
   executeCommand: (command: Command) => void
   undoCommand: () => void
   redoCommand: () => void
+  /** `listener` runs before an undo or redo selects its command, and may execute another. */
+  subscribeToStepRequests: (listener: () => void) => Unsubscribe
 }
 
 export function createHistory(): History {
   const store = createStore<HistoryState>(() => ({ canUndo: false, canRedo: false }))
   const commands: Command[] = []
+  const stepRequests = createEmitter()
   let appliedCount = 0
 
   function setAppliedCount(count: number): void {
@@ -33,6 +37,7 @@ export function createHistory(): History {
 
   return {
     store,
+    subscribeToStepRequests: stepRequests.addListener,
     executeCommand(command) {
       command.applyEdit()
       commands.splice(appliedCount, Infinity, command)
@@ -40,11 +45,13 @@ export function createHistory(): History {
       setAppliedCount(commands.length)
     },
     undoCommand() {
+      stepRequests.emitEvent()
       if (appliedCount === 0) return
       commands[appliedCount - 1].revertEdit()
       setAppliedCount(appliedCount - 1)
     },
     redoCommand() {
+      stepRequests.emitEvent()
       if (appliedCount === commands.length) return
       commands[appliedCount].applyEdit()
       setAppliedCount(appliedCount + 1)

@@ -1,5 +1,6 @@
 import type { InkTool } from '@/types/entities'
 import { clampNumber } from '@/utils/clampNumber'
+import { splitIntoChunks } from '@/utils/splitIntoChunks'
 import { getBoxCenter } from '../geometry/orientedBox'
 import {
   appendTranslation,
@@ -9,12 +10,15 @@ import {
 } from '../geometry/transform'
 import type { PageFrame } from '../layout/pageLayout'
 import type { PageEdit } from '../model/PageEdit'
-import { NO_ITEMS, type PageItems } from '../model/pageItems'
+import { NO_ITEMS, type PageItems, type Stroke } from '../model/pageItems'
 import { createSelection, type Selection } from '../tools/selection'
 import type { InkEditor } from './InkEditor'
-import { transformItems } from './transformItems'
+import { transformImages, transformStrokes } from './transformItems'
 
 const DUPLICATE_OFFSET = 20
+
+/** Scaling this many strokes takes one to two milliseconds in an interpreter. */
+const STEP_STROKE_COUNT = 12
 
 export interface SelectionEdit {
   edits: PageEdit[]
@@ -40,14 +44,23 @@ function clampToPage(selection: Selection, transform: Transform, frame: PageFram
   )
 }
 
-/** `transform` maps the coordinates of the selection's page to those of `targetFrame`. */
-export function buildTransformation(
+/**
+ * `transform` maps the coordinates of the selection's page to those of `targetFrame`. Scaling encodes
+ * every position again, so it proceeds in short steps.
+ */
+export function* buildTransformation(
   selection: Selection,
   transform: Transform,
   targetFrame: PageFrame
-): SelectionEdit {
-  const items = transformItems(selection, clampToPage(selection, transform, targetFrame))
-  return buildReplacement(selection, targetFrame.page.id, items)
+): Generator<void, SelectionEdit> {
+  const clampedTransform = clampToPage(selection, transform, targetFrame)
+  const strokes: Stroke[] = []
+  for (const chunk of splitIntoChunks(selection.strokes, STEP_STROKE_COUNT)) {
+    strokes.push(...transformStrokes(chunk, clampedTransform))
+    if (transform.scale !== 1) yield
+  }
+  const images = transformImages(selection.images, clampedTransform)
+  return buildReplacement(selection, targetFrame.page.id, { strokes, images })
 }
 
 /** Affects one tool's strokes, since a pen colour would make a highlighter hide its text. */
@@ -73,16 +86,16 @@ export function buildDuplication(
 ): SelectionEdit {
   const { pageId } = selection
   const offset = createTranslation(DUPLICATE_OFFSET, DUPLICATE_OFFSET)
-  const { strokes, images } = transformItems(selection, clampToPage(selection, offset, frame))
+  const transform = clampToPage(selection, offset, frame)
   let zOrder = editor.getPage(pageId).maxZOrder
   const added = {
-    strokes: strokes.map((stroke) => ({
+    strokes: transformStrokes(selection.strokes, transform).map((stroke) => ({
       ...stroke,
       ...editor.createStrokeIdentity(),
       zOrder: ++zOrder,
       isIdeaStart: false,
     })),
-    images: images.map((image) => ({
+    images: transformImages(selection.images, transform).map((image) => ({
       ...image,
       ...editor.createImageIdentity(),
       zOrder: ++zOrder,

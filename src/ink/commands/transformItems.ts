@@ -7,7 +7,7 @@ import {
 import { appendStrokePoint, createStrokePoints } from '../codec/strokePoints'
 import { transformBox } from '../geometry/orientedBox'
 import type { Transform } from '../geometry/transform'
-import { MAX_STROKE_WIDTH, type PageItems, type Stroke } from '../model/pageItems'
+import { MAX_STROKE_WIDTH, type ImageItem, type Stroke } from '../model/pageItems'
 import { buildStrokeGeometry, getPaintedBounds } from '../model/strokeGeometry'
 
 const MIN_STROKE_WIDTH = 0.05
@@ -49,18 +49,16 @@ function scaleStroke(stroke: Stroke, { scale, translateX, translateY }: Transfor
 }
 
 /**
- * Keeps each item's identity and times. Only pictures rotate. Ink that is not scaled moves by whole
- * points, so that its whole-point bounds stay exact without decoding it.
+ * Keeps each stroke's identity and times, and ignores `transform.rotation`. Ink that is not scaled
+ * moves by whole points, so that its whole-point bounds stay exact without decoding it.
  */
-export function transformItems({ strokes, images }: PageItems, transform: Transform): PageItems {
+export function transformStrokes(strokes: readonly Stroke[], transform: Transform): Stroke[] {
+  if (transform.scale !== 1) return strokes.map((stroke) => scaleStroke(stroke, transform))
   const deltaX = Math.round(transform.translateX)
   const deltaY = Math.round(transform.translateY)
-  return {
-    strokes: strokes.map((stroke) =>
-      transform.scale === 1
-        ? translateStroke(stroke, deltaX, deltaY)
-        : scaleStroke(stroke, transform)
-    ),
-    images: images.map((image) => ({ ...image, ...transformBox(image, transform) })),
-  }
+  return strokes.map((stroke) => translateStroke(stroke, deltaX, deltaY))
+}
+
+export function transformImages(images: readonly ImageItem[], transform: Transform): ImageItem[] {
+  return images.map((image) => ({ ...image, ...transformBox(image, transform) }))
 }

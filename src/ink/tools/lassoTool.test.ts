@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { getPageList } from '@/features/pages/stores/pageList'
+import { waitForState } from '@/utils/waitForState'
 import { deleteLoadedPage } from '@/workflows/deleteLoadedPage'
 import { createInkTestSession } from '../../../test/support/createInkTestSession'
 import { decodeStrokePoints } from '../codec/strokeCodec'
@@ -53,6 +54,63 @@ test('a corner handle scales ink and its width around the opposite corner', asyn
   const points = decodeStrokePoints(scaled.points)
   expect([points.x[0], points.x.at(-1), points.y.at(-1)]).toEqual([102, 302, 302])
   expect(scaled).toMatchObject({ id: original.id, width: 4, durationMs: original.durationMs })
+})
+
+describe('resizing 400 strokes', () => {
+  async function startLargeResize() {
+    const context = await createInkTestSession()
+    const { ink } = context
+    for (let y = 100; y < 125; y++) ink.dragTool('pen', [100, y, 200, y])
+    for (let count = 0; count < 4; count++) {
+      ink.actions.selectAllItems()
+      ink.actions.duplicateSelection()
+    }
+    ink.actions.selectAllItems()
+    const { w, h } = ink.getSelection().box
+    const { x, y } = getSelectionFrame(ink.getSelection(), null, 1).corners[2]
+    ink.dragTool('lasso', [x, y, x + w, y + h])
+    const readStoredWidths = async () =>
+      (await context.readStoredPages())[0].strokes.map((stroke) => stroke.width)
+    return { ...context, readStoredWidths }
+  }
+
+  test('continues after the release, and keeps its preview until it is saved', async () => {
+    const { ink, readStoredWidths } = await startLargeResize()
+    const { overlay } = ink.controller
+    expect(overlay.getState().selectionTransform).toMatchObject({ scale: 2 })
+    expect(ink.getStrokes()[0].width).toBe(2)
+    await waitForState(overlay, (state) => !state.selectionTransform)
+    expect(await readStoredWidths()).toEqual(Array(400).fill(4))
+    expect(ink.getSelection().strokes).toEqual(ink.getStrokes())
+  })
+
+  test.each([
+    ['a tap', 4, ({ ink }) => ink.dragTool('lasso', [700, 900])],
+    ['a change of tool', 4, ({ ink }) => ink.controller.selectTool('pen')],
+    ['closing the note', 4, ({ session }) => session.closeSession()],
+    ['an undo', 2, ({ session }) => session.history.undoCommand()],
+    [
+      'another resize',
+      3,
+      ({ ink }) => {
+        ink.actions.scaleSelection(0.75)
+        ink.controller.clearSelection()
+      },
+    ],
+    [
+      'a page deletion',
+      4,
+      async ({ ink, session }) => {
+        await deleteLoadedPage(session, ink.getPageIds()[0])
+        session.history.undoCommand()
+      },
+    ],
+  ])('completes before %s', async (_name, expectedWidth, runAction) => {
+    const context = await startLargeResize()
+    await runAction(context)
+    await context.runtime.scheduler.waitForSlice({ priority: 'visible' })
+    expect(await context.readStoredWidths()).toEqual(Array(400).fill(expectedWidth))
+  })
 })
 
 test('a selection can be neither inverted nor dragged out of reach', async () => {

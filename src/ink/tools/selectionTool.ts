@@ -1,6 +1,5 @@
 import type { Point } from '@/types/geometry'
 import { clampNumber } from '@/utils/clampNumber'
-import { buildTransformation } from '../commands/selectionEdits'
 import { expandBox, getBoxCenter, getBoxCorners, isPointInBox } from '../geometry/orientedBox'
 import {
   appendTranslation,
@@ -89,7 +88,7 @@ function findDragMapping(
 
 /** Moves, resizes or rotates the selection. Returns null if `documentOrigin` is not on it or a handle. */
 export function startSelectionGesture(
-  { editor, overlay, layout, zoom }: ToolContext,
+  { overlay, layout, zoom, transformSelection }: ToolContext,
   documentOrigin: Point
 ): Gesture | null {
   const { selection } = overlay.getState()
@@ -113,9 +112,7 @@ export function startSelectionGesture(
       const center = transformPoint(getBoxCenter(selection.box), documentTransform)
       const targetFrame = findNearestFrame(layout, center)
       const targetTransform = appendTranslation(documentTransform, -targetFrame.x, -targetFrame.y)
-      const result = buildTransformation(selection, targetTransform, targetFrame)
-      editor.executeEdits(result.edits)
-      overlay.setState({ selection: result.selection, selectionTransform: null })
+      transformSelection(selection, targetTransform, targetFrame)
     },
     cancelGesture: () => overlay.setState({ selectionTransform: null }),
   }

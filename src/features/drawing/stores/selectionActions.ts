@@ -1,12 +1,6 @@
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { getPageList } from '@/features/pages/stores/pageList'
-import {
-  buildDeletion,
-  buildDuplication,
-  buildRecoloring,
-  buildTransformation,
-  type SelectionEdit,
-} from '@/ink/commands/selectionEdits'
+import { buildDeletion, buildDuplication, buildRecoloring } from '@/ink/commands/selectionEdits'
 import { getBoxBounds, getBoxCenter } from '@/ink/geometry/orientedBox'
 import { createPivotTransform, createTranslation } from '@/ink/geometry/transform'
 import { getPageLayout, type PageFrame, type PageLayout } from '@/ink/layout/pageLayout'
@@ -25,27 +19,17 @@ export const getSelectionActions = memoizeByScope((session: NoteSession) => {
   const { notices, i18n } = session.runtime
   const editor = getInkEditor(session)
   const pageList = getPageList(session)
-  const { overlay, finishGesture } = getToolController(session)
+  const { overlay, finishGesture, commitSelectionEdit, transformSelection } =
+    getToolController(session)
 
   function getLayout(): PageLayout {
     return getPageLayout(pageList.store.getState().pages)
   }
 
-  function editSelection(
-    buildEdit: (selection: Selection, frame: PageFrame) => SelectionEdit | null
-  ): void {
+  function editSelection(runEdit: (selection: Selection, frame: PageFrame) => void): void {
     finishGesture()
     const { selection } = overlay.getState()
-    const result = selection && buildEdit(selection, getPageFrame(getLayout(), selection.pageId))
-    if (!result) return
-    editor.executeEdits(result.edits)
-    overlay.setState({ selection: result.selection })
-    if (result.selection && result.selection.pageId !== selection.pageId) {
-      pageList.showPage({
-        pageId: result.selection.pageId,
-        bounds: getBoxBounds(result.selection.box),
-      })
-    }
+    if (selection) runEdit(selection, getPageFrame(getLayout(), selection.pageId))
   }
 
   return {
@@ -60,36 +44,38 @@ export const getSelectionActions = memoizeByScope((session: NoteSession) => {
         notices.showNotice({ tone: 'info', message: i18n.t('drawing.selection.empty') })
       }
     },
-    deleteSelection: (): void => editSelection(buildDeletion),
+    deleteSelection: (): void =>
+      editSelection((selection) => commitSelectionEdit(buildDeletion(selection))),
     duplicateSelection: (): void =>
-      editSelection((selection, frame) => buildDuplication(selection, frame, editor)),
+      editSelection((selection, frame) =>
+        commitSelectionEdit(buildDuplication(selection, frame, editor))
+      ),
     recolorSelection: (tool: InkTool, color: string): void =>
-      editSelection((selection) => buildRecoloring(selection, tool, color)),
+      editSelection((selection) => commitSelectionEdit(buildRecoloring(selection, tool, color))),
     moveSelection: (deltaX: number, deltaY: number): void =>
       editSelection((selection, frame) =>
-        buildTransformation(selection, createTranslation(deltaX, deltaY), frame)
+        transformSelection(selection, createTranslation(deltaX, deltaY), frame)
       ),
     /** `pageOffset` is 1 for the next page and -1 for the previous one. */
     moveSelectionToPage: (pageOffset: number): void =>
       editSelection((selection, frame) => {
         const { frames } = getLayout()
         const targetFrame: PageFrame | undefined = frames[frames.indexOf(frame) + pageOffset]
-        return targetFrame
-          ? buildTransformation(selection, createTranslation(0, 0), targetFrame)
-          : null
+        if (!targetFrame) return
+        transformSelection(selection, createTranslation(0, 0), targetFrame)
+        const { pageId, box } = overlay.getState().selection ?? selection
+        pageList.showPage({ pageId, bounds: getBoxBounds(box) })
       }),
     scaleSelection: (factor: number): void =>
       editSelection((selection, frame) => {
         const scale = clampSelectionScale(selection, frame, factor)
         const transform = createPivotTransform(getBoxCenter(selection.box), scale, 0)
-        return scale === 1 ? null : buildTransformation(selection, transform, frame)
+        if (scale !== 1) transformSelection(selection, transform, frame)
       }),
     rotateSelection: (angle: number): void =>
       editSelection((selection, frame) => {
         const transform = createPivotTransform(getBoxCenter(selection.box), 1, angle)
-        return canRotateSelection(selection)
-          ? buildTransformation(selection, transform, frame)
-          : null
+        if (canRotateSelection(selection)) transformSelection(selection, transform, frame)
       }),
   }
 })

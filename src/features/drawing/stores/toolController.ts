@@ -3,12 +3,15 @@ import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { getPageList } from '@/features/pages/stores/pageList'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSettings } from '@/features/settings/stores/settings'
-import { getPageLayout } from '@/ink/layout/pageLayout'
+import { buildTransformation, type SelectionEdit } from '@/ink/commands/selectionEdits'
+import type { Transform } from '@/ink/geometry/transform'
+import { getPageLayout, type PageFrame } from '@/ink/layout/pageLayout'
 import { startEraserGesture } from '@/ink/tools/eraserTool'
 import { interceptTap } from '@/ink/tools/interceptTap'
 import { startLassoGesture } from '@/ink/tools/lassoTool'
 import { startPenGesture } from '@/ink/tools/penTool'
 import { startSeekGesture } from '@/ink/tools/seekTool'
+import type { Selection } from '@/ink/tools/selection'
 import { startSelectionGesture } from '@/ink/tools/selectionTool'
 import type { Gesture, ToolContext, ToolName } from '@/ink/tools/Tool'
 import type { ToolOverlay } from '@/ink/tools/ToolOverlay'
@@ -16,6 +19,7 @@ import type { StylusBatch, StylusSample } from '@/services/StylusInputView'
 import type { AudioPosition, InkTool } from '@/types/entities'
 import type { Point } from '@/types/geometry'
 import { createEmitter } from '@/utils/createEmitter'
+import { createIncrementalRunner } from '@/utils/createIncrementalRunner'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { createVisibilityPredicate } from '../utils/createVisibilityPredicate'
 import { getInkEditor } from './inkEditor'
@@ -41,7 +45,20 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
     selectionTransform: null,
   }))
   const seeks = createEmitter<AudioPosition>()
+  const transformRunner = createIncrementalRunner(runtime.scheduler, runtime.notices.reportError)
   let gesture: Gesture | null = null
+
+  function commitSelectionEdit({ edits, selection }: SelectionEdit): void {
+    editor.executeEdits(edits)
+    overlay.setState({ selection, selectionTransform: null })
+  }
+
+  function transformSelection(selection: Selection, transform: Transform, frame: PageFrame): void {
+    function* runTransformation(): Generator<void, void> {
+      commitSelectionEdit(yield* buildTransformation(selection, transform, frame))
+    }
+    transformRunner.startTask(runTransformation())
+  }
 
   function endGesture(outcome: 'finishGesture' | 'cancelGesture'): void {
     const endedGesture = gesture
@@ -49,20 +66,32 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
     endedGesture?.[outcome]()
   }
 
-  function clearSelection(): void {
+  function finishGesture(): void {
+    endGesture('finishGesture')
+    transformRunner.flushTask()
+  }
+
+  function discardSelection(): void {
     if (!overlay.getState().selection) return
     endGesture('cancelGesture')
+    transformRunner.cancelTask()
     overlay.setState({ selection: null, selectionTransform: null })
+  }
+
+  function clearSelection(): void {
+    transformRunner.flushTask()
+    discardSelection()
   }
 
   function resetTool(): void {
     endGesture('cancelGesture')
-    clearSelection()
+    discardSelection()
   }
 
   function createContext(zoom: number): ToolContext {
     const layout = getPageLayout(pageStore.getState().pages)
-    return { editor, overlay, layout, zoom, isItemVisible: createVisibilityPredicate(session) }
+    const isItemVisible = createVisibilityPredicate(session)
+    return { editor, overlay, layout, zoom, isItemVisible, transformSelection }
   }
 
   function startInkGesture(context: ToolContext, origin: StylusSample, tool: InkTool): Gesture {
@@ -107,6 +136,7 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
     return isDismissingSelection ? interceptTap(toolGesture, zoom) : toolGesture
   }
 
+  session.history.subscribeToStepRequests(transformRunner.flushTask)
   editor.subscribeToHistorySteps(resetTool)
   pageStore.subscribe(({ pages }, previous) => {
     if (pages === previous.pages) return
@@ -116,15 +146,17 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
   session.onClose(
     // Items are immutable, so an edit outdates the selection. Edits of the selection then set a new one.
     getPageContents(runtime).subscribeToChanges(({ pageId }) => {
-      if (pageId === overlay.getState().selection?.pageId) clearSelection()
+      if (pageId === overlay.getState().selection?.pageId) discardSelection()
     })
   )
-  session.onClose(() => endGesture('finishGesture'))
+  session.onClose(finishGesture)
 
   return {
     store,
     overlay,
     clearSelection,
+    commitSelectionEdit,
+    transformSelection,
     subscribeToSeeks: seeks.addListener,
     selectTool(activeTool: ToolName): void {
       if (activeTool === store.getState().activeTool) return
@@ -132,7 +164,7 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
       store.setState({ activeTool })
     },
     /** Call this before an edit that does not come from the pointer. */
-    finishGesture: (): void => endGesture('finishGesture'),
+    finishGesture,
     /** Whether a drag from `documentPoint` would move, resize or rotate the selection. */
     isSelectionAt: (documentPoint: Point, zoom: number): boolean =>
       startSelectionGesture(createContext(zoom), documentPoint) !== null,
@@ -141,7 +173,7 @@ export const getToolController = memoizeByScope((session: NoteSession) => {
       if (phase === 'cancel') return endGesture('cancelGesture')
       const finiteSamples = samples.filter(isFiniteSample)
       // If a pen-up was never delivered, its ink is kept.
-      if (phase === 'down') endGesture('finishGesture')
+      if (phase === 'down') finishGesture()
       if (finiteSamples.length > 0) {
         if (phase === 'down') gesture = startGesture(finiteSamples[0], isEraser, zoom)
         gesture?.addSamples(finiteSamples)
