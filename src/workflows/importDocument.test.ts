@@ -1,5 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 import { createStatement } from '@/database/statements'
 import { listPages } from '@/features/pages/api/listPages'
 import { addPage } from '@/features/pages/commands/editPageList'
@@ -50,6 +50,15 @@ describe('importDocument', () => {
       ['pdf', 842, 595],
       ['pdf', 200, 300],
     ])
+  })
+
+  it('opens one picker for a double tap', async () => {
+    const { services, session } = await createTestSession()
+    const pickFile = vi.spyOn(services.filePicker, 'pickFile')
+    const bytes = await createSlideDeck(2)
+    await Promise.all([importPdfBytes(session, bytes), importPdfBytes(session, bytes)])
+    expect(pickFile).toHaveBeenCalledOnce()
+    expect(getPages(session)).toHaveLength(2)
   })
 
   it('inserts after the current page and shows the first new page', async () => {

@@ -6,9 +6,9 @@ import {
 import { getLock } from '@/features/lock/stores/lock'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import type { OperationRunner } from '@/utils/OperationRunner'
+import { runExclusivePicker } from './runExclusivePicker'
 
-/** Lets the user pick a PDF and adds its pages to the note. Shows its own failures. */
-export async function importDocument(
+async function pickAndImportDocument(
   session: NoteSession,
   runOperation: OperationRunner
 ): Promise<void> {
@@ -37,4 +37,9 @@ export async function importDocument(
     if (error instanceof InvalidDocumentError) showFailure(error.reason)
     else notices.reportError(error, message)
   }
+}
+
+/** Lets the user pick a PDF and adds its pages to the note. Shows its own failures. */
+export function importDocument(session: NoteSession, runOperation: OperationRunner): Promise<void> {
+  return runExclusivePicker(session, () => pickAndImportDocument(session, runOperation))
 }

@@ -11,12 +11,10 @@ import { convertToDocumentPoint } from '@/ink/layout/viewportGeometry'
 import { convertToPagePoint, getPageFrame } from '@/ink/tools/pageFrames'
 import type { FilePath } from '@/services/FileStore'
 import type { Bounds } from '@/types/geometry'
-import { memoizeByScope } from '@/utils/memoizeByScope'
+import { runExclusivePicker } from './runExclusivePicker'
 
 /** In screen points. If less of the page is visible, the picture goes to the page's centre. */
 const MIN_VISIBLE_SIZE = 120
-
-const getInsertionState = memoizeByScope((_session: NoteSession) => ({ isRunning: false }))
 
 function getVisibleArea(session: NoteSession, frame: PageFrame): Bounds {
   const { transform, limits } = getViewport(session).sharedViewport.get()
@@ -57,12 +55,8 @@ async function insertPickedFile(
   }
 }
 
-/** Asks for a picture and adds it to the page that is current now. Never rejects: a failure becomes a notice. */
-export async function insertPicture(session: NoteSession): Promise<void> {
+async function pickAndInsertPicture(session: NoteSession): Promise<void> {
   const { services, notices, i18n } = session.runtime
-  const state = getInsertionState(session)
-  if (state.isRunning) return
-  state.isRunning = true
   const { currentPageId } = getPageList(session).store.getState()
   try {
     const result = await services.filePicker.pickFile('picture')
@@ -84,7 +78,10 @@ export async function insertPicture(session: NoteSession): Promise<void> {
     if (!(cause instanceof InvalidPictureError)) return notices.reportError(cause, message)
     const detail = i18n.t(`drawing.picture.${cause.reason}`)
     notices.showNotice({ tone: 'error', message, detail, cause })
-  } finally {
-    state.isRunning = false
   }
+}
+
+/** Asks for a picture and adds it to the page that is current now. Never rejects: a failure becomes a notice. */
+export function insertPicture(session: NoteSession): Promise<void> {
+  return runExclusivePicker(session, () => pickAndInsertPicture(session))
 }
