@@ -6,6 +6,7 @@ import { createDeveloperApi } from './createDeveloperApi'
 import { createPreviewServices } from './createPreviewServices'
 import { createSimulatedDevice } from './device/createSimulatedDevice'
 import { parsePreviewOptions } from './device/parsePreviewOptions'
+import { enableListTouchScrolling } from './input/enableListTouchScrolling'
 import { DeveloperBar } from './shell/DeveloperBar'
 import { getShellElement } from './shell/shellElements'
 
@@ -24,5 +25,6 @@ export function renderPreview(databaseWorker: SqlDatabase): void {
 
   document.documentElement.lang = services.appLifecycle.getLanguageTags()[0]
   getShellElement('developer-bar').hidden = options.menu === 'hidden'
+  enableListTouchScrolling(getShellElement('app'))
   createRoot(getShellElement('app')).render(<App services={services} />)
 }

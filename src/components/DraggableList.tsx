@@ -13,5 +13,5 @@ export function DraggableList<Item>(
   // Activating only after the row's long press leaves earlier movement to scrolling.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), [])
   // @ts-expect-error The list takes a builder gesture, whose type name Gesture Handler 3 gave to its hook API.
-  return <ReorderableList {...props} panGesture={panGesture} />
+  return <ReorderableList {...props} testID="draggable-list" panGesture={panGesture} />
 }

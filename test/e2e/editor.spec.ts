@@ -116,6 +116,15 @@ test('a 500-page note mounts few thumbnails and reopens at its last page', async
 }) => {
   await openDeck(app, 500)
   await app.getButton('Page 1').hover()
+  const dispatchTouch = (type, touchPoints) =>
+    app.cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints })
+  // Sent together, the events cannot be slow enough for a long press.
+  await Promise.all([
+    dispatchTouch('touchStart', [{ x: 100, y: 600 }]),
+    ...[500, 400, 300].map((y) => dispatchTouch('touchMove', [{ x: 100, y }])),
+  ])
+  await expect(app.getButton('Page 1')).not.toBeInViewport()
+  await dispatchTouch('touchCancel', [])
   await page.mouse.wheel(0, 100_000)
   await app.getButton('Page 498').click()
 
