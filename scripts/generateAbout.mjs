@@ -4,7 +4,20 @@ import { dirname, join } from 'node:path'
 
 const OUTPUT_PATH = 'src/generated/about.json'
 /** A development dependency whose font files ship with the app. */
-const FONT_PACKAGE_DIRECTORY = 'node_modules/@expo-google-fonts/inter'
+const FONT_PACKAGE_NAME = '@expo-google-fonts/inter'
+/** Most transitive dependencies are build tools. `npm run check:native` fails if a bundle has one that this file lacks. */
+const TRANSITIVE_PACKAGES_PATH = 'scripts/bundledTransitivePackages.json'
+
+const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'))
+
+/** @param {string} packageName */
+function findPackageDirectory(packageName) {
+  const rootDirectory = `node_modules/${packageName}`
+  if (rootDirectory in packages) return rootDirectory
+  const nestedDirectory = Object.keys(packages).find((path) => path.endsWith(`/${rootDirectory}`))
+  if (!nestedDirectory) throw new Error(`packageName ${packageName} is not in package-lock.json`)
+  return nestedDirectory
+}
 
 /** @param {string} packageDirectory */
 function readLicenseText(packageDirectory) {
@@ -14,17 +27,14 @@ function readLicenseText(packageDirectory) {
     .join('\n\n')
 }
 
-const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'))
-const licensesByName = new Map()
-for (const [directory, { dev, devOptional, optional, license }] of Object.entries(packages)) {
-  const isShipped = directory === FONT_PACKAGE_DIRECTORY || !(dev || devOptional || optional)
-  if (!isShipped || !existsSync(directory)) continue
-  const name = directory.split('node_modules/').at(-1)
-  licensesByName.set(name, { name, license: license ?? '', text: readLicenseText(directory) })
-}
-
-const licenses = [...licensesByName.values()].sort((first, second) =>
-  first.name.localeCompare(second.name)
-)
+const shippedPackageNames = [
+  ...Object.keys(packages[''].dependencies),
+  ...JSON.parse(readFileSync(TRANSITIVE_PACKAGES_PATH, 'utf8')),
+  FONT_PACKAGE_NAME,
+]
+const licenses = shippedPackageNames.sort().map((name) => {
+  const directory = findPackageDirectory(name)
+  return { name, license: packages[directory].license ?? '', text: readLicenseText(directory) }
+})
 mkdirSync(dirname(OUTPUT_PATH), { recursive: true })
 writeFileSync(OUTPUT_PATH, JSON.stringify({ appVersion: packages[''].version, licenses }))

@@ -6,6 +6,7 @@ import {
   originalPositionFor,
   TraceMap,
 } from '@jridgewell/trace-mapping'
+import about from '../../src/generated/about.json'
 import { OUTPUT_DIRECTORY, readText, runCommand } from './project'
 import {
   isReviewed,
@@ -40,6 +41,10 @@ export interface Bundle {
   findOrigin(line: number, column: number): { path: string; line: number }
 }
 
+function getPackageName(path: string): string | undefined {
+  return path.match(/.*node_modules\/((@[^/]+\/)?[^/]+)/)?.[1]
+}
+
 function findUnreviewedUses(
   bundle: Bundle,
   patterns: RegExp[],
@@ -52,8 +57,7 @@ function findUnreviewedUses(
       .flatMap((pattern) => [...text.matchAll(pattern)])
       .flatMap((match) => {
         const origin = bundle.findOrigin(lineIndex + 1, match.index)
-        const packageName = origin.path.match(/.*node_modules\/((@[^/]+\/)?[^/]+)/)?.[1]
-        return isReviewed(reviewedList, packageName, match[0])
+        return isReviewed(reviewedList, getPackageName(origin.path), match[0])
           ? []
           : [`${origin.path}:${origin.line} uses ${match[0]}`]
       })
@@ -65,6 +69,10 @@ export function findBundleProblems(bundle: Bundle): string[] {
     ...bundle.sourcePaths
       .filter((path) => /^(dev|test|bench)\/|^src\/.*\.test\.tsx?$/.test(path))
       .map((path) => `${path} is development code`),
+    ...bundle.sourcePaths
+      .map(getPackageName)
+      .filter((name) => name && !about.licenses.some((license) => license.name === name))
+      .map((name) => `${name} is missing from scripts/bundledTransitivePackages.json`),
     ...findUnreviewedUses(bundle, MISSING_BUILT_INS, REVIEWED_BUILT_INS).map(
       (use) => `${use}, which Hermes lacks`
     ),
