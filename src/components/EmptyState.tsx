@@ -4,6 +4,9 @@ import { createThemedStyles } from '@/theme/createThemedStyles'
 import { radii, spacing } from '@/theme/tokens'
 import { Icon, type IconName } from './Icon'
 import { Typography } from './Typography'
+import { useFontScale } from '@/theme/useFontScale'
+
+const MAX_TEXT_WIDTH = 360
 
 interface EmptyStateProps {
   icon: IconName
@@ -16,6 +19,7 @@ interface EmptyStateProps {
 /** Fills its parent when there is no content, or when loading it failed. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles()
+  const maxWidth = MAX_TEXT_WIDTH * useFontScale()
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -25,7 +29,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <View style={styles.badge}>
         <Icon name={icon} size={26} color="actionText" />
       </View>
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth }]}>
         <Typography role="heading" variant="heading" align="center">
           {title}
         </Typography>
@@ -49,5 +53,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.xl,
   },
   badge: { padding: spacing.lg, borderRadius: radii.dialog, backgroundColor: colors.infoSurface },
-  text: { width: '100%', maxWidth: 360, gap: spacing.sm },
+  text: { width: '100%', gap: spacing.sm },
 }))

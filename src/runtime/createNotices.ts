@@ -48,11 +48,14 @@ export function createNotices(i18n: I18n): Notices {
     },
     reportError(cause, message = i18n.t('common.unexpectedError')) {
       if (cause instanceof CancellationError) return
-      const text =
-        classifyStorageFailure(cause) === 'storageFull'
-          ? { message: i18n.t('common.storageFull'), detail: i18n.t('common.storageFullDetail') }
-          : { message }
-      showNotice({ tone: 'error', cause, ...text })
+      if (classifyStorageFailure(cause) !== 'storageFull')
+        return showNotice({ tone: 'error', cause, message })
+      const storageFullMessage = i18n.t('common.storageFull')
+      // An existing notice keeps its `detail`, which can say that a recording has stopped.
+      const detail =
+        store.getState().notices.find((notice) => notice.message === storageFullMessage)?.detail ??
+        i18n.t('common.storageFullDetail')
+      showNotice({ tone: 'error', cause, message: storageFullMessage, detail })
     },
   }
 }

@@ -8,10 +8,12 @@ import type { Notice } from '@/runtime/createNotices'
 import { useRuntime } from '@/runtime/useRuntime'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { spacing } from '@/theme/tokens'
+import { useFontScale } from '@/theme/useFontScale'
 import { LiveRecordingPill } from '../editor/recordingBar/LiveRecordingPill'
 
 const INFO_NOTICE_TIMEOUT_MS = 8000
 const MAX_VISIBLE_NOTICE_COUNT = 3
+const MAX_NOTICE_WIDTH = 520
 
 function DismissibleNotice({ notice }: { notice: Notice }): ReactElement {
   const { notices, services } = useRuntime()
@@ -44,31 +46,37 @@ function DismissibleNotice({ notice }: { notice: Notice }): ReactElement {
 }
 
 /** Cannot be dismissed: it stays for as long as edits wait in the write queue. */
-function UnsavedChangesNotice(): ReactElement | null {
+function UnsavedChangesNotice({ isStorageFull }: { isStorageFull: boolean }): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
-  const failure = useStore(useRuntime().database.writeStatus, (status) => status.failure)
-  if (!failure) return null
-  const isFull = failure === 'storageFull'
   return (
     <NoticeBox
       tone="error"
-      message={t(isFull ? 'common.storageFull' : 'app.unsavedChanges')}
-      detail={t(isFull ? 'app.unsavedStorageFullDetail' : 'app.unsavedIoErrorDetail')}
+      message={t(isStorageFull ? 'common.storageFull' : 'app.unsavedChanges')}
+      detail={t(isStorageFull ? 'app.unsavedStorageFullDetail' : 'app.unsavedIoErrorDetail')}
       style={styles.notice}
     />
   )
 }
 
 function NoticeList(): ReactElement {
-  const notices = useStore(useRuntime().notices.store, (state) => state.notices)
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const runtime = useRuntime()
+  const maxWidth = MAX_NOTICE_WIDTH * useFontScale()
+  const failure = useStore(runtime.database.writeStatus, (status) => status.failure)
+  const isStorageFull = failure === 'storageFull'
+  // `UnsavedChangesNotice` replaces the general "Storage full" notice.
+  const notices = useStore(runtime.notices.store, (state) => state.notices).filter(
+    ({ detail }) => !isStorageFull || detail !== t('common.storageFullDetail')
+  )
   return (
-    <>
+    <View style={[styles.list, { maxWidth }]}>
       {notices.slice(-MAX_VISIBLE_NOTICE_COUNT).map((notice) => (
         <DismissibleNotice key={notice.id} notice={notice} />
       ))}
-      <UnsavedChangesNotice />
-    </>
+      {failure && <UnsavedChangesNotice isStorageFull={isStorageFull} />}
+    </View>
   )
 }
 
@@ -93,5 +101,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
-  notice: { width: '100%', maxWidth: 520, boxShadow: `0 4px 12px ${colors.shadow}` },
+  list: { width: '100%', gap: spacing.sm, pointerEvents: 'box-none' },
+  notice: { boxShadow: `0 4px 12px ${colors.shadow}` },
 }))
