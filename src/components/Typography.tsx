@@ -28,6 +28,7 @@ export function Typography({
     <Text
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
+        styles.base,
         styles[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
@@ -38,4 +39,9 @@ export function Typography({
   )
 }
 
-const styles = StyleSheet.create({ ...textStyles, tabular: { fontVariant: ['tabular-nums'] } })
+const styles = StyleSheet.create({
+  ...textStyles,
+  // Lets a word that is longer than its row break, instead of pushing its neighbours out.
+  base: { minWidth: 0 },
+  tabular: { fontVariant: ['tabular-nums'] },
+})

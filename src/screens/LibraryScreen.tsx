@@ -18,6 +18,8 @@ import { Sidebar } from './library/Sidebar'
 import { useLibraryDialog } from './library/useLibraryDialog'
 import { useLibraryNotes } from './library/useLibraryNotes'
 
+const NOTE_CREATION_KEY = ['createNote']
+
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { t } = useTranslation()
   const runtime = useRuntime()
@@ -36,13 +38,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 
   const openNote = (noteId: number): void => navigation.navigate('Editor', { noteId })
   const noteCreation = useMutation({
+    mutationKey: NOTE_CREATION_KEY,
     mutationFn: () => createNote(runtime, notebook?.id),
     onSuccess: openNote,
     onError: (error) => runtime.notices.reportError(error, t('library.createFailed')),
   })
 
   function startNote(): void {
-    if (!noteCreation.isPending && navigation.isFocused()) noteCreation.mutate()
+    // `noteCreation.isPending` changes only in a later render, which a double tap can precede.
+    const isCreating = runtime.queryClient.isMutating({ mutationKey: NOTE_CREATION_KEY }) > 0
+    if (!isCreating && navigation.isFocused()) noteCreation.mutate()
   }
 
   function selectNotebook(id: number | null): void {

@@ -41,13 +41,17 @@ function countFilesContaining(page, text) {
   }, text)
 }
 
-test('a fresh install shows "No notes yet", and New note creates one empty grid page', async ({
+test('a fresh install shows "No notes yet", and a double tap on New note creates one empty grid page', async ({
   app,
   page,
 }) => {
   await expect(page.getByText('No notes yet')).toBeVisible()
   expect(await findAccessibilityViolations(page)).toEqual([])
-  await app.createNote()
+  await app.getButton('New note').evaluate((button: HTMLElement) => {
+    button.click()
+    button.click()
+  })
+  await page.getByTestId('page-canvas').waitFor()
   expect(await app.queryDatabase('SELECT background FROM pages')).toEqual([{ background: 'grid' }])
   expect(await app.queryDatabase('SELECT id FROM strokes')).toEqual([])
   await app.getButton('Back').click()
@@ -107,9 +111,12 @@ test('notebooks are created, renamed, reordered by menu and by drag, and deleted
   const notebooks = page.getByRole('button', { name: /^(My notes|Meetings), / })
   await app.getButton('New notebook').click()
   await expect(app.getButton('Create')).toBeDisabled()
-  await submitText(page, 'Work')
+  const longTitle = 'W'.repeat(80)
+  await submitText(page, longTitle)
   await expect(page.getByText('No notes yet')).toBeVisible()
-  await selectOption(app, 'Work', 'Rename')
+  await expect(app.getButton('Sort')).toBeInViewport({ ratio: 1 })
+  await expect(app.getButton(`${longTitle}, 0 notes`).getByText('0')).toBeInViewport({ ratio: 1 })
+  await selectOption(app, longTitle, 'Rename')
   await submitText(page, 'Meetings')
   await selectOption(app, 'Meetings', 'Move up')
   await expect(notebooks).toHaveText([/Meetings/, /My notes/])

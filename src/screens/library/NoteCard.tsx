@@ -121,6 +121,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.md,
     paddingLeft: spacing.xxs,
     paddingRight: MIN_TOUCH_TARGET - spacing.sm,
+    // Contrast checkers would otherwise take the clipped part of a tall page as the background.
+    backgroundColor: colors.surface,
   },
   menu: { position: 'absolute', right: -spacing.sm },
 }))

@@ -15,7 +15,7 @@ interface GridLayout {
 /** Cards widen with the text size, but more slowly, since their titles wrap. */
 export function getGridLayout(width: number, fontScale: number): GridLayout {
   const gap = width < MIN_WIDE_GAP_WIDTH ? spacing.lg : spacing.xl
-  const minCardWidth = MIN_CARD_WIDTH * Math.sqrt(fontScale)
+  const minCardWidth = (MIN_CARD_WIDTH * (1 + fontScale)) / 2
   const columnCount = Math.max(1, Math.floor((width - gap) / (minCardWidth + gap)))
   const cardWidth = Math.floor((width - gap) / columnCount - gap)
   return {
