@@ -68,6 +68,9 @@ function collectNamedDestinations(catalog: PDFCatalog): Map<string | null, PDFOb
 
 /** A writing margin extends the page, and would reveal such an annotation. */
 function isOutsideCropBox(annotation: PDFObject | undefined, cropBox: PageBox): boolean {
+  const isIcon = lookupPath(annotation, 'Subtype') === PDFName.of('Text')
+  // Without an appearance, viewers draw from the annotation's own points, even if its Rect is wrong.
+  if (!isIcon && !lookupPath(annotation, 'AP')) return false
   const box = readBox(lookupPath(annotation, 'Rect'))
   return box !== null && !intersectBoxes(box, cropBox)
 }

@@ -132,6 +132,8 @@ describe('exporting imported pages', () => {
     )
     page.node.addAnnot(addObject({ Subtype: 'Square', Rect: [150, 50, 250, 150], AP: { N } }))
     page.node.addAnnot(addObject({ Subtype: 'Text', Rect: [220, 10, 240, 30] }))
+    const QuadPoints = [20, 30, 40, 30, 20, 10, 40, 10]
+    page.node.addAnnot(addObject({ Subtype: 'Highlight', Rect: [220, 10, 240, 30], QuadPoints }))
     const { session } = await createTestSession()
     await importPdfBytes(session, await document.save())
     await setWritingMargin(session, true)
@@ -141,6 +143,6 @@ describe('exporting imported pages', () => {
     expect(size).toEqual([280, 200])
     expect(getPixelColor(raster, 175, 100)).toEqual([255, 0, 0])
     expect(getPixelColor(raster, 225, 100)).toEqual([255, 255, 255])
-    expect(annotations).toEqual([])
+    expect(annotations).toMatchObject([{ subtype: 'Highlight' }])
   })
 })
