@@ -7,7 +7,7 @@ import {
   type RestorePasswordDialogProps,
 } from '@/features/backups/components/RestorePasswordDialog'
 import { useBackup } from '@/features/backups/hooks/useBackup'
-import { reportBackupError } from '@/features/backups/utils/reportBackupError'
+import { dismissBackupError, reportBackupError } from '@/features/backups/utils/reportBackupError'
 import { useSetting } from '@/features/settings/hooks/useSetting'
 import { useRuntime } from '@/runtime/useRuntime'
 import { restoreBackup } from '@/workflows/restoreBackup'
@@ -30,6 +30,7 @@ export function BackupRows(): ReactElement {
 
   async function startRestore(): Promise<void> {
     setIsRestoring(true)
+    dismissBackupError(runtime, t('backup.restoreFailed'))
     try {
       const { addedCount, copyCount, skippedCount } = await restoreBackup(runtime, {
         runOperation,

@@ -2,7 +2,7 @@ import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath } from '@/services/FileStore'
 import { omitColumns } from '../format/chunkCodec'
 import type { BackupNote } from '../format/manifest'
-import { TABLE_FORMATS, type ContentTable } from '../format/tableFormats'
+import type { ContentTable, TABLE_FORMATS } from '../format/tableFormats'
 import { readNoteContent } from './readNoteContent'
 
 /** Slide indexing and transcription change these columns without an edit. */

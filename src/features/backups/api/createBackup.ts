@@ -22,6 +22,13 @@ interface BackupRequest {
   password: string | null
 }
 
+/** The snapshot would hold back the recorder's writes, and an open recording has no complete file. */
+export function requireIdleRecorder(runtime: Runtime): void {
+  const { status } = getRecorder(runtime).store.getState()
+  if (status !== 'idle')
+    throw new BackupError({ reason: 'recordingOpen' }, `The recorder has status ${status}`)
+}
+
 async function writeArchive(
   runtime: Runtime,
   noteId: number | null,
@@ -29,12 +36,8 @@ async function writeArchive(
 ): Promise<void> {
   const { database } = runtime
   const { archiver, fileStore } = runtime.services
-  const recorder = getRecorder(runtime)
-  // The snapshot would hold back the recorder's writes, and an open recording has no complete file.
-  const { status } = recorder.store.getState()
-  if (status !== 'idle')
-    throw new BackupError({ reason: 'recordingOpen' }, `The recorder has status ${status}`)
-  await recorder.waitForFinalization()
+  requireIdleRecorder(runtime)
+  await getRecorder(runtime).waitForFinalization()
   await database.requireSavedWrites()
 
   const assets =

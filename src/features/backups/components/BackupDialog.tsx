@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type TextInput } from 'react-native'
 import { Button } from '@/components/Button'
 import { Dialog } from '@/components/Dialog'
 import { NoticeBox } from '@/components/NoticeBox'
@@ -22,6 +22,7 @@ export function BackupDialog({ title, onSubmit, onClose }: BackupDialogProps): R
   const [password, setPassword] = useState('')
   const [confirmation, setConfirmation] = useState('')
   const [hasSubmitted, setHasSubmitted] = useState(false)
+  const confirmationRef = useRef<TextInput>(null)
   const problem = findPasswordProblem(password, confirmation)
   const errorMessage =
     hasSubmitted && problem
@@ -62,9 +63,13 @@ export function BackupDialog({ title, onSubmit, onClose }: BackupDialogProps): R
             label={t('backup.password')}
             value={password}
             errorMessage={problem === 'mismatch' ? undefined : errorMessage}
+            enterKeyHint="next"
+            submitBehavior="submit"
             onChangeText={setPassword}
+            onSubmitEditing={() => confirmationRef.current?.focus()}
           />
           <PasswordField
+            ref={confirmationRef}
             label={t('backup.confirmPassword')}
             value={confirmation}
             errorMessage={problem === 'mismatch' ? errorMessage : undefined}

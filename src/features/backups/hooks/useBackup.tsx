@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useLongOperation } from '@/components/useLongOperation'
 import { useRuntime } from '@/runtime/useRuntime'
-import { createBackup } from '../api/createBackup'
+import { createBackup, requireIdleRecorder } from '../api/createBackup'
 import { BackupDialog } from '../components/BackupDialog'
-import { reportBackupError } from '../utils/reportBackupError'
+import { dismissBackupError, reportBackupError } from '../utils/reportBackupError'
 
 interface Backup {
   startBackup: () => void
@@ -19,6 +19,17 @@ export function useBackup(noteId: number | null): Backup {
   const { runOperation, progressDialog } = useLongOperation()
   const [isDialogOpen, setIsDialogOpen] = useState(false)
 
+  function startBackup(): void {
+    dismissBackupError(runtime, t('backup.backupFailed'))
+    try {
+      // Refuses before the user has typed a password twice.
+      requireIdleRecorder(runtime)
+      setIsDialogOpen(true)
+    } catch (error) {
+      reportBackupError(runtime, error, t('backup.backupFailed'))
+    }
+  }
+
   async function saveBackup(password: string | null): Promise<void> {
     setIsDialogOpen(false)
     try {
@@ -31,7 +42,7 @@ export function useBackup(noteId: number | null): Backup {
   }
 
   return {
-    startBackup: () => setIsDialogOpen(true),
+    startBackup,
     backupDialog: isDialogOpen ? (
       <BackupDialog
         title={t(noteId === null ? 'backup.backUpLibrary' : 'backup.backUpNote')}

@@ -18,3 +18,9 @@ export function reportBackupError(
       : i18n.t(`backup.causes.${failure.reason}`)
   notices.showNotice({ tone: 'error', message, detail, cause: error })
 }
+
+/** An earlier failure would otherwise stay beside the result of the next attempt. */
+export function dismissBackupError({ notices }: Runtime, message: string): void {
+  const notice = notices.store.getState().notices.find((shown) => shown.message === message)
+  if (notice) notices.dismissNotice(notice.id)
+}
