@@ -1,5 +1,5 @@
 // Writes the version and licence notices that Settings shows. Runs after each install, so the list follows the lock file.
-import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 
 const OUTPUT_PATH = 'src/generated/about.json'

@@ -10,7 +10,11 @@ import { readText } from './project'
 describe('findBundleProblems', () => {
   it.each([
     ['dev/sampleNotes.ts', '', ['dev/sampleNotes.ts is development code']],
-    ['node_modules/ws/a.js', '', ['ws is missing from scripts/bundledTransitivePackages.json']],
+    [
+      'node_modules/axios/a.js',
+      '',
+      ['axios is missing from scripts/bundledTransitivePackages.json'],
+    ],
     ['src/a.ts', 'new TextDecoder()', ['src/a.ts:1 uses TextDecoder, which Hermes lacks']],
     ['src/a.ts', 'rows.toSorted()', ['src/a.ts:1 uses toSorted, which Hermes lacks']],
     ['src/a.ts', '// Hermes lacks TextDecoder.', []],
