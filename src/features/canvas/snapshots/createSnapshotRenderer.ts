@@ -4,7 +4,7 @@ import { getPageContents } from '@/features/drawing/stores/pageContents'
 import { doBoundsIntersect, expandBounds } from '@/ink/geometry/bounds'
 import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import type { PageContent } from '@/ink/model/createPageContent'
-import { compareZOrder, type ImageItem } from '@/ink/model/pageItems'
+import { compareZOrder, type ImageItem, type Stroke } from '@/ink/model/pageItems'
 import { drawImageItem } from '@/ink/rendering/drawImageItem'
 import { drawPaper, getPageBounds } from '@/ink/rendering/drawPaper'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
@@ -35,6 +35,10 @@ interface Draft {
   scale: number
   surface: SkSurface
   dirtyAreas: Bounds[]
+  /** New pen strokes, which are painted over the surface without repainting any cell. */
+  appendedStrokes: Stroke[]
+  /** Meanwhile a cell can include a new stroke, which must not be painted a second time. */
+  isPainting: boolean
 }
 
 interface PageImages {
@@ -49,17 +53,19 @@ function createDraft(page: Page): Draft {
   const height = Math.max(1, Math.round(bounds.maxY * scale))
   const surface = createSurface(width, height)
   surface.getCanvas().scale(scale, scale)
-  return { page, scale, surface, dirtyAreas: [bounds] }
+  return { page, scale, surface, dirtyAreas: [bounds], appendedStrokes: [], isPainting: false }
 }
 
-function* paintCells(
-  canvas: SkCanvas,
+function* paintDraft(
+  { page, scale, surface, appendedStrokes }: Draft,
   cells: readonly TileCell[],
-  page: Page,
   content: PageContent,
   { pdfImage, itemImages }: PageImages
 ): Generator<void, void> {
-  for (const { bounds, scale } of cells) {
+  const canvas = surface.getCanvas()
+  // They come first, so the cells cover any that has since been erased.
+  yield* paintStrokes(canvas, appendedStrokes.splice(0), scale)
+  for (const { bounds } of cells) {
     canvas.save()
     canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
     drawPaper(canvas, page, scale)
@@ -117,9 +123,14 @@ export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promis
       .catch(() => null)
   }
 
-  pageContents.subscribeToChanges(({ pageId, dirtyBounds }) => {
+  pageContents.subscribeToChanges(({ pageId, dirtyBounds, isAppend, added }) => {
+    const isAboveAll = isAppend && added.strokes.every((stroke) => stroke.tool === 'pen')
     for (const draft of drafts.filter(({ page }) => page.id === pageId)) {
-      draft.dirtyAreas.push(expandBounds(dirtyBounds, ANTI_ALIASING_PIXELS / draft.scale))
+      if (isAboveAll && !draft.isPainting) {
+        draft.appendedStrokes = draft.appendedStrokes.concat(added.strokes)
+      } else {
+        draft.dirtyAreas.push(expandBounds(dirtyBounds, ANTI_ALIASING_PIXELS / draft.scale))
+      }
     }
   })
 
@@ -130,6 +141,7 @@ export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promis
       const content = await pageContents.loadPage(page.id)
       const draft = getDraft(page, content)
       images.pdfImage = await loadPdfImage(draft)
+      draft.isPainting = true
       const dirtyAreas = draft.dirtyAreas.splice(0)
       const pageBounds = getPageBounds(page)
       const cells = listTileCells(pageBounds, pageBounds, draft.scale, CELL_SIZE).filter((cell) =>
@@ -140,9 +152,8 @@ export function createSnapshotRenderer(runtime: Runtime): (page: Page) => Promis
           images.itemImages.set(item, await loadItemImage(item, draft.scale))
         }
       }
-      await scheduler.runTask(paintCells(draft.surface.getCanvas(), cells, page, content, images), {
-        priority: 'background',
-      })
+      await scheduler.runTask(paintDraft(draft, cells, content, images), { priority: 'background' })
+      draft.isPainting = false
       return draft.surface.makeImageSnapshot()
     } finally {
       releasePage()

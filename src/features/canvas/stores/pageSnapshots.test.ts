@@ -27,6 +27,8 @@ test('a snapshot follows edits, replaces its predecessor, and is reused after a 
   await waitForPath(0)
   ink.dragTool('eraser', [100, 100])
   ink.dragTool('pen', [300, 800])
+  ink.dragTool('pen', [700, 100])
+  ink.dragTool('eraser', [700, 100])
   const path = await waitForPath(1)
 
   const image = await services.imageStore.loadImage(path)
@@ -35,6 +37,7 @@ test('a snapshot follows edits, replaces its predecessor, and is reused after a 
     drawScaledImage(canvas, image, { x: 0, y: 0, ...size })
   )
   expect([isDark(10, 10), isDark(50, 50), isDark(30, 80)]).toEqual([false, true, true])
+  expect(isDark(70, 10)).toBe(false)
   expect(await services.fileStore.listFiles(SNAPSHOT_DIRECTORY)).toMatchObject([{ path }])
 
   const relaunch = await createTestRuntime(services)
