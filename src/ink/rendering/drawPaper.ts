@@ -17,6 +17,16 @@ export function getPageBounds(page: Page): Bounds {
   return { minX: 0, minY: 0, maxX: page.width + page.marginWidth, maxY: page.height }
 }
 
+/**
+ * `getPageBounds` on whole pixels. Skia fills such a rectangle with a clear, and any other by
+ * running a shader for each pixel.
+ */
+export function getPaperBounds(page: Page, scale: number): Bounds {
+  const { maxX, maxY } = getPageBounds(page)
+  const roundToPixel = (length: number): number => Math.round(length * scale) / scale
+  return { minX: 0, minY: 0, maxX: roundToPixel(maxX), maxY: roundToPixel(maxY) }
+}
+
 function listGridLineEndpoints({ maxX, maxY }: Bounds): Point[] {
   const endpoints: Point[] = []
   for (let x = GRID_SPACING; x < maxX; x += GRID_SPACING)
@@ -28,7 +38,7 @@ function listGridLineEndpoints({ maxX, maxY }: Bounds): Point[] {
 
 /** Draws the white page with its grid, or the line between an imported page and its margin. */
 export function drawPaper(canvas: SkCanvas, page: Page, scale: number): void {
-  const bounds = getPageBounds(page)
+  const bounds = getPaperBounds(page, scale)
   drawWithPaint((paint) => {
     paint.setAntiAlias(false)
     paint.setColor(Skia.Color(lightPalette.page))
@@ -48,7 +58,7 @@ export function drawPaper(canvas: SkCanvas, page: Page, scale: number): void {
 
 /** Draws a line one pixel wide just outside the page. */
 export function drawPageBorder(canvas: SkCanvas, page: Page, scale: number): void {
-  const { minX, minY, maxX, maxY } = expandBounds(getPageBounds(page), 0.5 / scale)
+  const { minX, minY, maxX, maxY } = expandBounds(getPaperBounds(page, scale), 0.5 / scale)
   const corners = [
     { x: minX, y: minY },
     { x: maxX, y: minY },

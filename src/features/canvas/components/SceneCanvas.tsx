@@ -23,15 +23,13 @@ export const SceneCanvas = memo(function SceneCanvas({
     scheduleOnRN(releaseFramesBefore, frame.frameIndex)
     return frame.picture
   })
-  const transform = useDerivedValue(() => {
+  const matrix = useDerivedValue(() => {
     const { origin } = sharedFrame.get()
     const { translateX, translateY, zoom } = sharedViewport.get().transform
     // On whole pixels, tiles are copied without resampling.
-    return [
-      { translateX: Math.round((origin.x * zoom + translateX) * pixelRatio) / pixelRatio },
-      { translateY: Math.round((origin.y * zoom + translateY) * pixelRatio) / pixelRatio },
-      { scale: zoom },
-    ]
+    const x = Math.round((origin.x * zoom + translateX) * pixelRatio) / pixelRatio
+    const y = Math.round((origin.y * zoom + translateY) * pixelRatio) / pixelRatio
+    return [zoom, 0, x, 0, zoom, y, 0, 0, 1]
   })
 
   useLayoutEffect(() => {
@@ -46,7 +44,7 @@ export const SceneCanvas = memo(function SceneCanvas({
 
   return (
     <Canvas colorSpace="srgb" style={styles.canvas}>
-      <Group transform={transform}>
+      <Group matrix={matrix}>
         <Picture picture={picture} />
       </Group>
     </Canvas>
