@@ -21,19 +21,20 @@ const MAX_SPACING = 1.25
 export interface CenterLine extends Polyline {
   radius: number[]
   readonly style: StrokeStyle
+  /** Pixels for each point. */
+  readonly scale: number
   readonly spacing: number
   /** How many samples have been read. */
   sampleCount: number
   smoothedPressure: number
 }
 
-/** `scale` is pixels for each point. */
 export function createCenterLine(style: StrokeStyle, scale: number): CenterLine {
   const spacing = Math.max(
     MIN_SPACING_PIXELS / scale,
     clampNumber(style.width * SPACING_TO_WIDTH_RATIO, MIN_SPACING, MAX_SPACING)
   )
-  return { x: [], y: [], radius: [], style, spacing, sampleCount: 0, smoothedPressure: 0 }
+  return { x: [], y: [], radius: [], style, scale, spacing, sampleCount: 0, smoothedPressure: 0 }
 }
 
 function pushVertex(line: CenterLine, x: number, y: number, distance: number): void {

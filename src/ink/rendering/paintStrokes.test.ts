@@ -66,17 +66,52 @@ test('a stroke drawn sample by sample has the shape of the saved stroke', () => 
     0.5 + 0.4 * Math.sin(index / 9),
   ])
   const stroke = createStroke(1, vertices, { width: 1 })
-  const partialStroke = createPartialStroke(decodeStrokePoints(stroke.points), stroke, 4)
-  const renderSamples = (sampleCount) =>
+  const partialStroke = createPartialStroke(decodeStrokePoints(stroke.points), stroke)
+  const renderSamples = (sampleCount, scale = 4) =>
     renderPixels(SIZE, (canvas) => {
-      canvas.scale(4, 4)
-      partialStroke.drawSamples(canvas, sampleCount)
+      canvas.scale(scale, scale)
+      partialStroke.drawSamples(canvas, sampleCount, scale)
     }).bytes
   const prefix = renderSamples(150)
   for (let sampleCount = 151; sampleCount < 400; sampleCount += 37) renderSamples(sampleCount)
   // Only anti-aliasing differs, where two chunks overlap.
   expect(countDifferences(renderSamples(400), renderStrokes([stroke], 4).bytes, 96)).toBe(0)
   expect(countDifferences(renderSamples(150), prefix, 0)).toBe(0)
+  // Chunks that were rasterized at another scale are not reused.
+  renderSamples(140, 1)
+  expect(countDifferences(renderSamples(150), prefix, 0)).toBe(0)
+})
+
+test('a partial stroke is drawn at a scale at which its image could not be allocated', () => {
+  const stroke = createStroke(
+    1,
+    [
+      [0, 0],
+      [100, 100],
+    ],
+    { width: 0.01 }
+  )
+  const pixels = renderPixels(SIZE, (canvas) => {
+    canvas.scale(1000, 1000)
+    createPartialStroke(decodeStrokePoints(stroke.points), stroke).drawSamples(canvas, 2, 1000)
+  })
+  expect([pixels.isDark(60, 60), pixels.isDark(60, 80)]).toEqual([true, false])
+})
+
+test('a simplified hairline passes through its samples, on a curve and at a reversal', () => {
+  const circle = createRange(300).map((index) => [
+    60 + 40 * Math.cos(index / 48),
+    60 + 40 * Math.sin(index / 48),
+  ])
+  const retracedLine = createRange(150).map((index) => [110 - Math.abs(index - 100), 5.5])
+  for (const vertices of [circle, retracedLine]) {
+    const { getColor } = renderStrokes([createStroke(1, vertices, { width: 0.9 })])
+    const hasInk = ([x, y]) =>
+      [-0.5, 0.5].some(
+        (offset) => getColor(x + offset, y)[0] < 200 || getColor(x, y + offset)[0] < 200
+      )
+    expect(vertices.filter((vertex) => !hasInk(vertex))).toEqual([])
+  }
 })
 
 test('a highlighter keeps one colour where it crosses itself, and leaves dark ink dark', () => {

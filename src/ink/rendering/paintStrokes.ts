@@ -23,6 +23,9 @@ const STEP_VERTEX_COUNT = 192
 const HAIRLINE_WIDTH_STEP = 1 / 16
 const HAIRLINE_SPACING_PIXELS = 0.8
 
+/** About how far a segment of a hairline may pass from the vertices that it replaces. */
+const HAIRLINE_TOLERANCE_PIXELS = 0.2
+
 /** Returns the width in pixels of a stroke too thin to show pressure, or 0 if it needs an outline. */
 function getHairlineWidth({ tool, width }: Stroke, scale: number): number {
   const stepCount = Math.round((width * scale) / HAIRLINE_WIDTH_STEP) || 1
@@ -30,24 +33,41 @@ function getHairlineWidth({ tool, width }: Stroke, scale: number): number {
   return tool === 'pen' && pixelWidth < 1 ? pixelWidth : 0
 }
 
-function appendPolyline(commands: PathCommand[], stroke: Stroke, spacing: number): void {
+/** Skia's time for a hairline grows with its segment count, so nearly collinear vertices are dropped. */
+function appendPolyline(commands: PathCommand[], stroke: Stroke, scale: number): void {
   const polyline = decodeStrokePolyline(stroke.points)
   if (!polyline) return
   const { x, y } = polyline
   const lastIndex = x.length - 1
-  const minSquaredDistance = spacing * spacing
-  let lastX = x[0]
-  let lastY = y[0]
-  commands.push([Move, lastX, lastY])
-  for (let index = 1; index < lastIndex; index++) {
-    const deltaX = x[index] - lastX
-    const deltaY = y[index] - lastY
-    if (deltaX * deltaX + deltaY * deltaY < minSquaredDistance) continue
-    lastX += deltaX
-    lastY += deltaY
-    commands.push([Line, lastX, lastY])
+  const squaredSpacing = (HAIRLINE_SPACING_PIXELS / scale) ** 2
+  const squaredTolerance = (HAIRLINE_TOLERANCE_PIXELS / scale) ** 2
+  // The pending segment, and twice the area between it and the vertices that it replaces.
+  let startX = x[0]
+  let startY = y[0]
+  let endX = startX
+  let endY = startY
+  let doubleArea = 0
+  commands.push([Move, startX, startY])
+  for (let index = 1; index <= lastIndex; index++) {
+    const deltaX = x[index] - endX
+    const deltaY = y[index] - endY
+    if (deltaX * deltaX + deltaY * deltaY < squaredSpacing && index < lastIndex) continue
+    const chordX = x[index] - startX
+    const chordY = y[index] - startY
+    doubleArea += chordX * deltaY - chordY * deltaX
+    const isCurved =
+      doubleArea * doubleArea > squaredTolerance * (chordX * chordX + chordY * chordY)
+    const isReversal = (endX - startX) * deltaX + (endY - startY) * deltaY < 0
+    if (isCurved || isReversal) {
+      commands.push([Line, endX, endY])
+      startX = endX
+      startY = endY
+      doubleArea = 0
+    }
+    endX += deltaX
+    endY += deltaY
   }
-  commands.push([Line, x[lastIndex], y[lastIndex]])
+  commands.push([Line, endX, endY])
 }
 
 function* fillOutline(
@@ -103,7 +123,7 @@ export function* paintStrokes(
       const commands: PathCommand[] = []
       let byteCount = 0
       do {
-        appendPolyline(commands, strokes[index], HAIRLINE_SPACING_PIXELS / scale)
+        appendPolyline(commands, strokes[index], scale)
         byteCount += strokes[index++].points.length
       } while (
         index < strokes.length &&

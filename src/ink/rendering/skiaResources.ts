@@ -54,6 +54,21 @@ export function createSurface(width: number, height: number): SkSurface {
   return surface
 }
 
+/** Runs `drawContent` on a transparent CPU surface. The caller disposes the image. */
+export function renderImage(
+  width: number,
+  height: number,
+  drawContent: (canvas: SkCanvas) => void
+): SkImage {
+  const surface = createSurface(width, height)
+  try {
+    drawContent(surface.getCanvas())
+    return surface.makeImageSnapshot()
+  } finally {
+    surface.dispose()
+  }
+}
+
 /**
  * Returns the pixels of `source`, scaled down to at most `maxSide` on each side, and disposes
  * `source`. Skia decodes an image when it is first drawn, which would otherwise block the UI thread.
@@ -81,11 +96,9 @@ function copyPixels(source: SkImage): SkImage {
 function scaleImage(source: SkImage, scale: number): SkImage {
   const width = Math.ceil(source.width() * scale)
   const height = Math.ceil(source.height() * scale)
-  const surface = createSurface(width, height)
-  drawScaledImage(surface.getCanvas(), source, { x: 0, y: 0, width, height })
-  const image = surface.makeImageSnapshot()
-  surface.dispose()
-  return image
+  return renderImage(width, height, (canvas) =>
+    drawScaledImage(canvas, source, { x: 0, y: 0, width, height })
+  )
 }
 
 export function drawScaledImage(

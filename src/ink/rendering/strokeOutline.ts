@@ -11,6 +11,9 @@ const QUARTER_CIRCLE_KAPPA = 0.5523
 /** The offset of a curve that turns by less than 45 degrees is close to a quadratic curve. */
 const MIN_UNSPLIT_TURN_COSINE = Math.SQRT1_2
 
+/** Up to this width, the quadratic curve is within 0.1 pixels of the offset even at a right angle. */
+const MAX_THIN_WIDTH_PIXELS = 2
+
 /** Distance in points from a right-angle vertex at which its rounding starts, at most. */
 const RIGHT_ANGLE_ROUNDING = 3
 
@@ -30,6 +33,8 @@ interface Section extends Disc {
 interface Edges {
   forward: PathCommand[]
   backward: PathCommand[]
+  /** A curve that turns further is split. */
+  minTurnCosine: number
 }
 
 function interpolateSection(
@@ -61,7 +66,7 @@ function addCurve(edges: Edges, start: Section, control: Disc, end: Section): vo
   const cosine = start.tangentX * end.tangentX + start.tangentY * end.tangentY
   const sumX = start.tangentX + end.tangentX
   const sumY = start.tangentY + end.tangentY
-  if (cosine < MIN_UNSPLIT_TURN_COSINE) return addSplitCurve(edges, start, control, end)
+  if (cosine < edges.minTurnCosine) return addSplitCurve(edges, start, control, end)
   const miterX = (sumY * control.radius) / (1 + cosine)
   const miterY = (-sumX * control.radius) / (1 + cosine)
   edges.forward.push([
@@ -142,15 +147,14 @@ function addCorner(edges: Edges, incoming: Segment, vertex: Disc, outgoing: Segm
   const cosine = incoming.tangentX * outgoing.tangentX + incoming.tangentY * outgoing.tangentY
   // Sparse samples of a gentle curve are rounded fully, while a deliberate corner stays a corner.
   const maxLength = cosine < 1 ? (2 * RIGHT_ANGLE_ROUNDING) / (1 - cosine) : Infinity
-  const start = limitRounding(vertex, incoming, maxLength)
-  const end = limitRounding(vertex, outgoing, maxLength)
+  const start = incoming.length > maxLength ? limitRounding(vertex, incoming, maxLength) : incoming
+  const end = outgoing.length > maxLength ? limitRounding(vertex, outgoing, maxLength) : outgoing
   if (start !== incoming) addLine(edges, incoming, start)
   addCurve(edges, start, vertex, end)
   if (end !== outgoing) addLine(edges, end, outgoing)
 }
 
 function limitRounding(vertex: Disc, segment: Segment, maxLength: number): Section {
-  if (segment.length <= maxLength) return segment
   const { length, tangentX, tangentY } = segment
   return interpolateSection(vertex, segment, maxLength / length, tangentX, tangentY)
 }
@@ -164,7 +168,7 @@ export function buildOutline(
   startIndex: number,
   endIndex: number
 ): PathCommand[] {
-  const { x, y, radius } = line
+  const { x, y, radius, style, scale } = line
   const lastIndex = x.length - 1
   let segment = getSegment(line, Math.max(0, startIndex - 1))
   const start = startIndex > 0 ? segment : { ...segment, x: x[0], y: y[0], radius: radius[0] }
@@ -173,6 +177,7 @@ export function buildOutline(
       [Move, start.x + start.tangentY * start.radius, start.y - start.tangentX * start.radius],
     ],
     backward: [],
+    minTurnCosine: style.width * scale > MAX_THIN_WIDTH_PIXELS ? MIN_UNSPLIT_TURN_COSINE : 0,
   }
   if (startIndex === 0) addLine(edges, start, segment)
   for (let index = Math.max(1, startIndex); index < endIndex && index < lastIndex; index++) {

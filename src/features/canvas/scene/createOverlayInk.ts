@@ -1,13 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia'
 import type { PageLayout } from '@/ink/layout/pageLayout'
 import type { InkTool } from '@/types/entities'
-import type { LayerPainter } from './createPageView'
 import { drawInFrame, type SceneSpace } from './sceneGeometry'
 
 /** Ink that is drawn above the tiles, in the coordinates of its page. */
 export interface OverlayItem {
   readonly pageId: number
-  readonly paintLayer: LayerPainter
+  paintLayer(canvas: SkCanvas, layer: InkTool, scale: number): void
   dispose(): void
 }
 
@@ -46,7 +45,8 @@ export function createOverlayInk(): OverlayInk {
     drawLayer(canvas, layer, layout, space) {
       items.forEach((item) => {
         const frame = layout.framesByPageId.get(item.pageId)
-        if (frame) drawInFrame(canvas, space, frame, () => item.paintLayer(canvas, layer))
+        if (frame)
+          drawInFrame(canvas, space, frame, () => item.paintLayer(canvas, layer, space.scale))
       })
     },
   }

@@ -5,7 +5,7 @@ import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import { createFilteredInk } from '@/ink/rendering/createFilteredInk'
 import { drawImageItem } from '@/ink/rendering/drawImageItem'
-import { drawPaper, getPageBounds } from '@/ink/rendering/drawPaper'
+import { drawPaper, getPageBounds, getPaperBounds } from '@/ink/rendering/drawPaper'
 import { isItemVisible, type InkFilter } from '@/ink/rendering/inkFilter'
 import { convertToRectangle, drawWithPaint } from '@/ink/rendering/skiaResources'
 import type { AsyncImage } from '@/ink/tiles/createAsyncImage'
@@ -41,7 +41,7 @@ export interface RasterRequest {
 }
 
 /** Draws one layer. The highlighter layer includes everything that lies below highlighters. */
-export type LayerPainter = (canvas: SkCanvas, layer: InkTool) => void
+type LayerPainter = (canvas: SkCanvas, layer: InkTool) => void
 
 /** The images of one page near the viewport. Regions are in page coordinates. */
 export interface PageView {
@@ -108,7 +108,7 @@ export function createPageView(
   ): void {
     const filter = ink.getFilter()
     const pdfCoverage = pdfLayer?.getCoverage(region, scale)
-    canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
+    canvas.clipRect(convertToRectangle(getPaperBounds(page, scale)), ClipOp.Intersect, false)
     // Until the strokes are loaded, the snapshot covers the whole page.
     if (isLoaded || !hasFallback()) drawPaper(canvas, page, scale)
     drawWithPaint((paint) => {

@@ -58,19 +58,18 @@ export function createSceneOverlay(
       return filter
     },
     updateInk(plan) {
-      const { layout, space } = plan.options
-      const { scale } = space
+      const { layout } = plan.options
       const sources: OverlaySources = new Map()
       const item = selectionItem
       if (item) sources.set(item, () => item)
       for (const { page, findReplayingStrokes } of plan.visibleViews) {
         for (const stroke of findReplayingStrokes()) {
-          sources.set(stroke, () => createReplayStrokeItem(page, stroke, scale, getReplayOffsetMs))
+          sources.set(stroke, () => createReplayStrokeItem(page, stroke, getReplayOffsetMs))
         }
       }
       const { liveStroke } = tools.overlay.getState()
       const frame = liveStroke && layout.framesByPageId.get(liveStroke.pageId)
-      if (frame) sources.set(liveStroke, () => createLiveStrokeItem(frame.page, liveStroke, scale))
+      if (frame) sources.set(liveStroke, () => createLiveStrokeItem(frame.page, liveStroke))
       return overlayInk.updateItems(sources, () => isInkCurrent(plan))
     },
   }

@@ -15,35 +15,33 @@ function createStrokeItem(
   page: Page,
   style: StrokeStyle,
   points: StrokePoints,
-  scale: number,
   getSampleCount: () => number
 ): OverlayItem {
-  const partialStroke = createPartialStroke(points, style, scale)
+  const partialStroke = createPartialStroke(points, style)
   const clip = convertToRectangle(getPageBounds(page))
   return {
     pageId: page.id,
     dispose: partialStroke.dispose,
-    paintLayer(canvas, layer) {
+    paintLayer(canvas, layer, scale) {
       if (layer !== style.tool) return
       canvas.clipRect(clip, ClipOp.Intersect, false)
-      partialStroke.drawSamples(canvas, getSampleCount())
+      partialStroke.drawSamples(canvas, getSampleCount(), scale)
     },
   }
 }
 
-export function createLiveStrokeItem(page: Page, stroke: LiveStroke, scale: number): OverlayItem {
-  return createStrokeItem(page, stroke, stroke.points, scale, () => stroke.points.x.length)
+export function createLiveStrokeItem(page: Page, stroke: LiveStroke): OverlayItem {
+  return createStrokeItem(page, stroke, stroke.points, () => stroke.points.x.length)
 }
 
 /** Draws the samples of `stroke` that had been written at the playback position. */
 export function createReplayStrokeItem(
   page: Page,
   stroke: Stroke,
-  scale: number,
   getPositionMs: () => number
 ): OverlayItem {
   const points = decodeStrokePoints(stroke.points) ?? createStrokePoints()
-  return createStrokeItem(page, stroke, points, scale, () => {
+  return createStrokeItem(page, stroke, points, () => {
     const elapsedMs = getPositionMs() - getStartOffsetMs(stroke)
     return findLastIndexAtOrBefore(points.timeMs, elapsedMs, (timeMs) => timeMs) + 1
   })
