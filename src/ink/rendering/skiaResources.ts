@@ -108,12 +108,10 @@ export function drawScaledImage(
   // The native binding accepts null but throws for undefined.
   paint: SkPaint | null = null
 ): void {
-  canvas.drawImageRectOptions(
-    image,
-    getImageRectangle(image),
-    destination,
-    FilterMode.Linear,
-    MipmapMode.Nearest,
-    paint
-  )
+  // `drawImageRectOptions` ignores mipmaps, so it drops thin lines when it scales down.
+  canvas.save()
+  canvas.translate(destination.x, destination.y)
+  canvas.scale(destination.width / image.width(), destination.height / image.height())
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
+  canvas.restore()
 }
