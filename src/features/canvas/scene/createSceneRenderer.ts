@@ -88,6 +88,8 @@ export function createSceneRenderer(
   /** Several tiles can finish within one display frame, and one render shows them all. */
   function invalidateScene(): void {
     isSceneStale = true
+    // The first frame of a note follows its snapshot at once.
+    if (!layers) return requestRender()
     animationFrameId ??= requestAnimationFrame(() => {
       animationFrameId = null
       if (isSceneStale) renderFrame()

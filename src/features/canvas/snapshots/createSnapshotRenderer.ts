@@ -1,4 +1,4 @@
-import { ClipOp, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia'
+import { ClipOp, type SkImage, type SkSurface } from '@shopify/react-native-skia'
 import { loadPdfRegionImage } from '@/features/documents/api/loadPdfRegionImage'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import { doBoundsIntersect, expandBounds } from '@/ink/geometry/bounds'
