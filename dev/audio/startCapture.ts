@@ -1,12 +1,10 @@
 import type { RecorderEvent } from '@/services/AudioEngine'
 import type { FilePath, FileStore } from '@/services/FileStore'
-import { clampNumber } from '@/utils/clampNumber'
+import { convertDecibelsToLevel } from '@/utils/convertDecibelsToLevel'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 import { computeDecibels } from './computeDecibels'
 import { openCaptureGraph } from './openCaptureGraph'
 import { SAMPLES_PER_MS } from './wavFormat'
-
-const LEVEL_RANGE_DECIBELS = 60
 
 interface CaptureOptions {
   source: 'live' | 'sample'
@@ -45,7 +43,7 @@ export async function startCapture(options: CaptureOptions): Promise<Capture> {
     if (state !== 'capturing') return
     // Listeners anchor the position to the time of the event, and a busy main thread delays chunks.
     const positionMs = Math.floor(sampleCount / SAMPLES_PER_MS + ageMs)
-    const level = clampNumber(1 + computeDecibels(samples) / LEVEL_RANGE_DECIBELS, 0, 1)
+    const level = convertDecibelsToLevel(computeDecibels(samples))
     onEvent({ type: 'progress', positionMs, level })
   }
 

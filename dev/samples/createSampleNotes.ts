@@ -4,8 +4,7 @@ import { createNote } from '@/features/notes/api/createNote'
 import { renameNote } from '@/features/notes/api/renameNote'
 import { listPages } from '@/features/pages/api/listPages'
 import type { Runtime } from '@/runtime/Runtime'
-import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
-import { createUuid } from '@/utils/uuid'
+import { createTemporaryPath } from '@/services/temporaryFiles'
 import { closeNote } from '@/workflows/closeNote'
 import { openNote } from '@/workflows/openNote'
 import { writeInkStrokes } from '../../test/fixtures/createInkNote'
@@ -51,7 +50,7 @@ async function writeFirstPage(
 
 async function createDeckNote(runtime: Runtime, notebookId: number): Promise<void> {
   const noteId = await createTitledNote(runtime, notebookId, 'Architect’s slides')
-  const sourcePath = `${TEMPORARY_DIRECTORY}/${createUuid()}`
+  const sourcePath = createTemporaryPath()
   await runtime.services.fileStore.writeBytes(sourcePath, await createSampleDeck())
   const session = await openNote(runtime, { noteId })
   await importPdf(session, sourcePath).finally(() => closeNote(session))

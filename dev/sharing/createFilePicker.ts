@@ -1,6 +1,5 @@
 import type { FilePicker } from '@/services/FilePicker'
-import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
-import { createUuid } from '@/utils/uuid'
+import { createTemporaryPath } from '@/services/temporaryFiles'
 import type { SimulatedDevice } from '../device/createSimulatedDevice'
 import type { BrowserFileStore } from '../storage/createFileStore'
 import { downloadFile } from './downloadFile'
@@ -29,7 +28,7 @@ export function createFilePicker(device: SimulatedDevice, fileStore: BrowserFile
     async pickFile(kind) {
       const file = await device.runSystemInterface('picker', () => selectFile(ACCEPTED_TYPES[kind]))
       if (!file) return { status: 'cancelled' }
-      const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`
+      const path = createTemporaryPath()
       await fileStore.writeBlob(path, file)
       return { status: 'picked', path, fileName: file.name }
     },

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely'
 import { ASSET_DIRECTORY } from '@/services/FileStore'
 import type { Services } from '@/services/Services'
+import { ClassifiedError } from '@/utils/ClassifiedError'
 import { createQueryBuilder } from './createQueryBuilder'
 import { createWriteQueue, type WriteQueue } from './createWriteQueue'
 import { MIGRATIONS } from './migrations/migrations'
@@ -26,14 +27,8 @@ export interface Database extends WriteQueue {
 }
 
 /** The database must not be used, and no stored file may be removed. */
-export class UnusableDatabaseError extends Error {
+export class UnusableDatabaseError extends ClassifiedError<'newerSchema' | 'missingDatabase'> {
   override readonly name = 'UnusableDatabaseError'
-  readonly reason: 'newerSchema' | 'missingDatabase'
-
-  constructor(reason: UnusableDatabaseError['reason'], message: string) {
-    super(message)
-    this.reason = reason
-  }
 }
 
 export async function openDatabase({

@@ -4,6 +4,7 @@ import { getLock } from '@/features/lock/stores/lock'
 import { getPageList } from '@/features/pages/stores/pageList'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSelectionFrame } from '@/ink/tools/selection'
+import { waitForDuration } from '../../dev/utils/waitForDuration'
 import { createPicture, decodePicture, GPS_MAP_DATUM } from '../../test/fixtures/createPicture'
 import { createInkTestSession } from '../../test/support/createInkTestSession'
 import { closeNote } from './closeNote'
@@ -108,7 +109,7 @@ test('a picker that locks the app adds one picture after the unlock, on the requ
   services.appLifecycle.setAppState('background')
   services.appLifecycle.setAppState('active')
   getPageList(session).showPage({ pageId: ink.getPageIds()[0] })
-  await new Promise((resolve) => setTimeout(resolve))
+  await waitForDuration(0)
   expect(await readStoredPages()).toMatchObject([{ images: [] }, { images: [] }])
 
   await getLock(runtime).unlockApp()

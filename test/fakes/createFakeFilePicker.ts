@@ -1,5 +1,4 @@
-import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
-import { createUuid } from '@/utils/uuid'
+import { createTemporaryPath } from '@/services/temporaryFiles'
 import { readOutgoingFile, type OutgoingFile } from './createFakeShareSheet'
 
 export function createFakeFilePicker(fileStore) {
@@ -10,7 +9,7 @@ export function createFakeFilePicker(fileStore) {
     savedFiles: [] as OutgoingFile[],
     async pickFile() {
       if (!picker.nextFile) return { status: 'cancelled' }
-      const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`
+      const path = createTemporaryPath()
       await fileStore.writeBytes(path, picker.nextFile.bytes)
       return { status: 'picked', path, fileName: picker.nextFile.fileName }
     },

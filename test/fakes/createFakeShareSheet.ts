@@ -1,3 +1,5 @@
+import { getFileName } from '@/utils/pathSegments'
+
 export interface OutgoingFile {
   fileName: string
   mimeType: string
@@ -9,7 +11,7 @@ export async function readOutgoingFile(
   path: string,
   mimeType: string
 ): Promise<OutgoingFile> {
-  return { fileName: path.split('/').at(-1)!, mimeType, bytes: await fileStore.readBytes(path) }
+  return { fileName: getFileName(path), mimeType, bytes: await fileStore.readBytes(path) }
 }
 
 export function createFakeShareSheet(fileStore) {

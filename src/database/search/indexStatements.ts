@@ -7,7 +7,7 @@ import {
   getSegmentEntryKey,
   SEGMENT_OVERLAP_TOKEN_COUNT,
 } from './entryIds'
-import { tokenizeText } from './tokenizeText'
+import { listTokenValues } from './tokenizeText'
 
 /*
  * Each builder inserts or replaces entries. Its statements belong in the batch that writes the
@@ -19,10 +19,6 @@ const MAX_STATEMENT_SEGMENT_COUNT = 500
 export interface IndexedSegment {
   segmentIndex: number
   words: readonly { text: string }[]
-}
-
-function listTokenValues(text: string): string[] {
-  return tokenizeText(text).map((token) => token.value)
 }
 
 export function buildTitleIndexStatements(noteId: number, title: string): Statement[] {

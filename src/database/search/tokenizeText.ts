@@ -74,3 +74,7 @@ export function tokenizeText(text: string): Token[] {
   }
   return tokens
 }
+
+export function listTokenValues(text: string): string[] {
+  return tokenizeText(text).map((token) => token.value)
+}

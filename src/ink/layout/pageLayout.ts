@@ -15,15 +15,16 @@ export interface PageLayout extends Size {
   framesByPageId: ReadonlyMap<number, PageFrame>
 }
 
+export function getWritableWidth(page: Page): number {
+  return page.width + page.marginWidth
+}
+
 /** Stacks `pages` vertically, centred. Document coordinates are points from the top left corner of the stack. */
 export const getPageLayout = memoizeByScope((pages: readonly Page[]): PageLayout => {
-  const width = pages.reduce(
-    (maxWidth, page) => Math.max(maxWidth, page.width + page.marginWidth),
-    0
-  )
+  const width = pages.reduce((maxWidth, page) => Math.max(maxWidth, getWritableWidth(page)), 0)
   let nextY = 0
   const frames = pages.map((page) => {
-    const frameWidth = page.width + page.marginWidth
+    const frameWidth = getWritableWidth(page)
     // Whole-point origins keep strokes on the codec's grid when they move between pages.
     const frame = {
       page,

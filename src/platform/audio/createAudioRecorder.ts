@@ -1,5 +1,5 @@
 import type { AudioEngine, RecorderEvent } from '@/services/AudioEngine'
-import { clampNumber } from '@/utils/clampNumber'
+import { convertDecibelsToLevel } from '@/utils/convertDecibelsToLevel'
 import { createEmitter } from '@/utils/createEmitter'
 import type { Spec as RecorderLifecycle } from '../specs/NativeRecorderLifecycle'
 import type { Sandbox } from '../storage/createSandbox'
@@ -9,9 +9,6 @@ type AudioRecorder = Pick<
   AudioEngine,
   'startRecording' | 'pauseRecording' | 'resumeRecording' | 'stopRecording' | 'subscribeToRecorder'
 >
-
-/** The metering value that maps to level 0. */
-const SILENCE_DECIBELS = -60
 
 export function createAudioRecorder(
   sound: Sound,
@@ -35,7 +32,7 @@ export function createAudioRecorder(
         message: 'The system recorder stopped without a request',
       })
     } else if (state === 'capturing') {
-      const level = clampNumber(1 - (currentMetering ?? SILENCE_DECIBELS) / SILENCE_DECIBELS, 0, 1)
+      const level = convertDecibelsToLevel(currentMetering ?? -Infinity)
       events.emitEvent({ type: 'progress', positionMs: currentPosition, level })
     }
   })

@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest'
 import { StorageFullError } from '@/services/StorageFullError'
 import { CancellationError } from '@/utils/cancellation'
 import { createEmitter } from '@/utils/createEmitter'
+import { waitForDuration } from '../../../dev/utils/waitForDuration'
 import {
   createDeviceStorage,
   createNativeError,
@@ -61,7 +62,7 @@ describe('createArchiver', () => {
       let isWriting = true
       library[libraryMethod].mockImplementation(async () => {
         controller.abort()
-        await new Promise((resolve) => setTimeout(resolve))
+        await waitForDuration(0)
         isWriting = false
         throw createNativeError('ERR_CANCELLED')
       })

@@ -1,6 +1,7 @@
 import { TEMPORARY_DIRECTORY, type FilePath } from '@/services/FileStore'
 import { StorageFullError } from '@/services/StorageFullError'
 import { getErrorMessage } from '@/utils/getErrorMessage'
+import { getParentDirectory } from '@/utils/pathSegments'
 
 export type FileSystem = Pick<
   typeof import('@dr.pogodin/react-native-fs'),
@@ -88,8 +89,4 @@ export function createSandbox(fileSystem: FileSystem): Sandbox {
       }
     },
   }
-}
-
-export function getParentDirectory(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'))
 }

@@ -1,8 +1,8 @@
 import type { FilePicker, PickResult } from '@/services/FilePicker'
-import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
-import { createUuid } from '@/utils/uuid'
+import { createTemporaryPath } from '@/services/temporaryFiles'
+import { getFileName, getParentDirectory } from '@/utils/pathSegments'
 import { getErrorCode } from '../getErrorCode'
-import { getParentDirectory, type FileSystem, type Sandbox } from '../storage/createSandbox'
+import type { FileSystem, Sandbox } from '../storage/createSandbox'
 
 interface FilePickerLibraries {
   documentPicker: Pick<
@@ -34,7 +34,7 @@ export function createFilePicker({
   }
 
   async function movePickedFile(sourcePath: string, fileName: string): Promise<PickResult> {
-    const path = `${TEMPORARY_DIRECTORY}/${createUuid()}`
+    const path = createTemporaryPath()
     await sandbox.runWrite(path, (destination) => fileSystem.moveFile(sourcePath, destination))
     return { status: 'picked', path, fileName }
   }
@@ -93,7 +93,7 @@ export function createFilePicker({
       return pickDocument(kind === 'pdf' ? documentPicker.types.pdf : documentPicker.types.allFiles)
     },
     async saveFile(path, mimeType) {
-      const fileName = path.slice(path.lastIndexOf('/') + 1)
+      const fileName = getFileName(path)
       // Without `copy`, iOS moves the source.
       const [document] = await documentPicker
         .saveDocuments({ sourceUris: [sandbox.getFileUri(path)], mimeType, fileName, copy: true })

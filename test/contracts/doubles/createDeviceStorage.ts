@@ -1,5 +1,6 @@
 import { createFileStore } from '@/platform/storage/createFileStore'
-import { createSandbox, getParentDirectory } from '@/platform/storage/createSandbox'
+import { createSandbox } from '@/platform/storage/createSandbox'
+import { getParentDirectory } from '@/utils/pathSegments'
 import { createFakeDisk } from '../../fakes/createFakeDisk'
 
 export function createNativeError(code: string, message = code) {

@@ -1,5 +1,5 @@
-import { TEMPORARY_DIRECTORY, type FilePath, type FileStore } from '@/services/FileStore'
-import { createUuid } from '@/utils/uuid'
+import type { FilePath, FileStore } from '@/services/FileStore'
+import { createTemporaryPath, deleteTemporaryPath } from '@/services/temporaryFiles'
 import { BackupError } from '../BackupError'
 
 export async function requireFreeSpace(
@@ -18,11 +18,10 @@ export async function runInTemporaryDirectory<Result>(
   fileStore: FileStore,
   operation: (directory: FilePath) => Promise<Result>
 ): Promise<Result> {
-  const directory = `${TEMPORARY_DIRECTORY}/${createUuid()}`
+  const directory = createTemporaryPath()
   try {
     return await operation(directory)
   } finally {
-    // The next launch deletes what remains, so a failure here must not replace the operation's result.
-    await fileStore.deletePath(directory).catch(() => undefined)
+    await deleteTemporaryPath(fileStore, directory)
   }
 }

@@ -1,3 +1,4 @@
+import { JSON_VALUES_SQL } from '@/database/selectJsonValues'
 import { createStatement, type Statement } from '@/database/statements'
 
 /*
@@ -32,7 +33,7 @@ export function buildPageScrub(firstPageNumber: number, pageCount: number): Stat
      SET data = unhex(
        hex(substr(data, 1, ${REGION_START})) || hex(zeroblob(${REGION_LENGTH})) || hex(substr(data, ${REGION_END} + 1))
      )
-     WHERE pgno IN (SELECT value FROM json_each(?))
+     WHERE pgno IN ${JSON_VALUES_SQL}
        AND ${PAGE_TYPE} IN (${INTERIOR_INDEX}, ${LEAF_INDEX}, ${LEAF_TABLE})
        AND NOT ${IS_POINTER_MAP}
        AND ${REGION_LENGTH} > 0

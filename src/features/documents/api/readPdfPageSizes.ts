@@ -1,6 +1,7 @@
 import type { FilePath } from '@/services/FileStore'
 import type { Services } from '@/services/Services'
 import type { Size } from '@/types/geometry'
+import { ClassifiedError } from '@/utils/ClassifiedError'
 
 export const MAX_IMPORT_PAGE_COUNT = 500
 
@@ -10,14 +11,10 @@ const HEADER_BYTE_COUNT = 1024
 /** In points. The stroke codec can represent every position on such a page. */
 const PAGE_SIDE_RANGE = { min: 1, max: 1_000_000 }
 
-export class InvalidDocumentError extends Error {
+export class InvalidDocumentError extends ClassifiedError<
+  'empty' | 'notPdf' | 'corrupt' | 'passwordProtected' | 'tooManyPages'
+> {
   override readonly name = 'InvalidDocumentError'
-  readonly reason: 'empty' | 'notPdf' | 'corrupt' | 'passwordProtected' | 'tooManyPages'
-
-  constructor(reason: InvalidDocumentError['reason'], message: string) {
-    super(message)
-    this.reason = reason
-  }
 }
 
 function isSideInRange(length: number): boolean {

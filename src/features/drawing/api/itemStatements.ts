@@ -1,3 +1,4 @@
+import { JSON_VALUES_SQL } from '@/database/selectJsonValues'
 import { createStatement } from '@/database/statements'
 import type { PageEdit } from '@/ink/model/PageEdit'
 import type { ImageItem, PageItem, PageItems } from '@/ink/model/pageItems'
@@ -64,7 +65,7 @@ function buildDeletions(
   for (const edit of edits) selectItems(edit.added).forEach(({ id }) => deletedIds.delete(id))
   if (deletedIds.size === 0) return []
   return [
-    createStatement(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
+    createStatement(`DELETE FROM ${table} WHERE id IN ${JSON_VALUES_SQL}`, [
       JSON.stringify([...deletedIds]),
     ]),
   ]

@@ -5,6 +5,7 @@ import type { FilePath } from '@/services/FileStore'
 import type { ImageStore } from '@/services/ImageStore'
 import type { Services } from '@/services/Services'
 import type { Size } from '@/types/geometry'
+import { ClassifiedError } from '@/utils/ClassifiedError'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 /** In pixels: sharp across a whole page on a 2x screen. */
@@ -21,14 +22,8 @@ export interface StoredPicture extends Size {
   byteSize: number
 }
 
-export class InvalidPictureError extends Error {
+export class InvalidPictureError extends ClassifiedError<'unreadable' | 'tooLarge'> {
   override readonly name = 'InvalidPictureError'
-  readonly reason: 'unreadable' | 'tooLarge'
-
-  constructor(reason: InvalidPictureError['reason'], message: string) {
-    super(message)
-    this.reason = reason
-  }
 }
 
 async function loadSourceImage(imageStore: ImageStore, path: FilePath): Promise<SkImage> {

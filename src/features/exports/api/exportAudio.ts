@@ -1,6 +1,7 @@
 import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath, FileStore } from '@/services/FileStore'
 import type { OperationOptions } from '@/utils/cancellation'
+import { getFileExtension } from '@/utils/pathSegments'
 import { buildExportFileName } from '../utils/buildExportFileName'
 import type { ExportableRecording } from './getExportSource'
 import { shareExportFile, type ShareResult } from './shareExportFile'
@@ -28,12 +29,8 @@ async function copyWithProgress(
   onProgress?.(1)
 }
 
-function getExtension({ filePath }: ExportableRecording): string {
-  return filePath.slice(filePath.lastIndexOf('.') + 1)
-}
-
 export function buildAudioFileName(title: string, recording: ExportableRecording): string {
-  return buildExportFileName(title, getExtension(recording), recording.fileNameSuffix)
+  return buildExportFileName(title, getFileExtension(recording.filePath), recording.fileNameSuffix)
 }
 
 /** Shares the audio of a closed recording, unchanged. */
@@ -43,7 +40,7 @@ export function exportAudio(
   recording: ExportableRecording,
   { signal, onProgress }: OperationOptions = {}
 ): Promise<ShareResult> {
-  const extension = getExtension(recording)
+  const extension = getFileExtension(recording.filePath)
   return shareExportFile(runtime, {
     noteId: recording.noteId,
     fileName: buildAudioFileName(title, recording),

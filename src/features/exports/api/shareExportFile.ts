@@ -2,6 +2,7 @@ import { getNoteTemporaryDirectory } from '@/database/filePaths'
 import { getLock } from '@/features/lock/stores/lock'
 import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath } from '@/services/FileStore'
+import { deleteTemporaryPath } from '@/services/temporaryFiles'
 import { throwIfAborted } from '@/utils/cancellation'
 import { createUuid } from '@/utils/uuid'
 
@@ -33,10 +34,7 @@ export async function shareExportFile(
   const outputDirectory = `${getExportDirectory(noteId)}/${createUuid()}`
   const outputPath = `${outputDirectory}/${fileName}`
 
-  async function deleteOutput(): Promise<void> {
-    // The next launch deletes what remains, so a failure here must not replace the export's result.
-    await fileStore.deletePath(outputDirectory).catch(() => undefined)
-  }
+  const deleteOutput = (): Promise<void> => deleteTemporaryPath(fileStore, outputDirectory)
 
   let result: ShareResult = 'cancelled'
   try {

@@ -1,6 +1,4 @@
-function padNumber(value: number, digitCount = 2): string {
-  return String(Math.floor(value)).padStart(digitCount, '0')
-}
+import { padNumber } from '@/utils/formatDuration'
 
 /** `[mm:ss]`. Minutes continue past an hour: `[90:05]`. */
 export function formatParagraphTimestamp(positionMs: number): string {

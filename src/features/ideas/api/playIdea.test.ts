@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { getToolController } from '@/features/drawing/stores/toolController'
 import { getListenPrompt } from '@/features/playback/stores/listenPrompt'
+import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { listIdeas } from './listIdeas'
 import { playIdea } from './playIdea'
@@ -64,8 +65,7 @@ test('the recording resumes if playback cannot start', async () => {
 test('of two quick taps, the later marker plays and the recording stays paused', async () => {
   const { session, engine, ideas, getStatus, advanceTime } = await recordTwoIdeas()
   const { pauseRecording } = engine
-  engine.pauseRecording = () =>
-    new Promise((resolve) => setTimeout(resolve, 50)).then(pauseRecording)
+  engine.pauseRecording = () => waitForDuration(50).then(pauseRecording)
   void playIdea(session, ideas[1])
   await advanceTime(20)
   void playIdea(session, ideas[0])

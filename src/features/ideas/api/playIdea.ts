@@ -4,6 +4,7 @@ import { getAutoScroll } from '@/features/playback/stores/autoScroll'
 import { getListenPrompt } from '@/features/playback/stores/listenPrompt'
 import { getPlayer } from '@/features/playback/stores/player'
 import { getRecorder } from '@/features/recordings/stores/recorder'
+import { expandBounds, getPointBounds } from '@/ink/geometry/bounds'
 import type { Idea } from '../types'
 
 /** Points around an idea's first stroke that are brought into view. */
@@ -11,12 +12,7 @@ const REVEAL_RADIUS = 24
 
 function revealIdea(session: NoteSession, { pageId, ideaIndex, x, y }: Idea): void {
   const pageList = getPageList(session)
-  const bounds = {
-    minX: x - REVEAL_RADIUS,
-    minY: y - REVEAL_RADIUS,
-    maxX: x + REVEAL_RADIUS,
-    maxY: y + REVEAL_RADIUS,
-  }
+  const bounds = expandBounds(getPointBounds([{ x, y }]), REVEAL_RADIUS)
   if (ideaIndex !== null) pageList.showPage({ pageId, bounds })
   else if (pageId !== pageList.store.getState().currentPageId) pageList.showPage({ pageId })
 }

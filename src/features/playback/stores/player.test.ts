@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest'
 import { getSettings } from '@/features/settings/stores/settings'
 import { bindAudioToNote } from '@/workflows/bindAudioToNote'
 import { deleteRecording } from '@/workflows/deleteRecording'
+import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { createTestRecording } from '../../../../test/support/createTestRecording'
 import { toggleReplay } from '../api/resumePlayback'
@@ -168,7 +169,7 @@ describe('during a slow finalization', () => {
     const audio = await createRecordedSession()
     const { finalizeRecording } = audio.engine
     audio.engine.finalizeRecording = async (...paths) => {
-      await new Promise((resolve) => setTimeout(resolve, 30_000))
+      await waitForDuration(30_000)
       return finalizeRecording(...paths)
     }
     await audio.recordFor(2000)

@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest'
 import { getSettings } from '@/features/settings/stores/settings'
+import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { createTestRecording } from '../../../../test/support/createTestRecording'
 import { listPageChangeEvents } from '../api/pageChangeEvents'
@@ -93,7 +94,7 @@ describe('states', () => {
       await createAudioTestSession()
     const { finalizeRecording } = engine
     engine.finalizeRecording = async (...paths) => {
-      await new Promise((resolve) => setTimeout(resolve, 30_000))
+      await waitForDuration(30_000)
       return finalizeRecording(...paths)
     }
     await recordFor(2000)

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest'
+import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { MIN_STABLE_DURATION_MS } from '../api/prepareSuccessor'
 import { MAX_RECORDING_DURATION_MS } from '../utils/recordingLimits'
@@ -66,7 +67,7 @@ describe('continuation', () => {
       await createAudioTestSession()
     await recordFor(1000)
     engine.advanceCapture(MAX_RECORDING_DURATION_MS - 4000)
-    void runtime.database.readSnapshot(() => new Promise((resolve) => setTimeout(resolve, 2900)))
+    void runtime.database.readSnapshot(() => waitForDuration(2900))
     await advanceTime(10_000)
     await recorder.stopRecording()
 

@@ -1,4 +1,4 @@
-import { tokenizeText } from '@/database/search/tokenizeText'
+import { listTokenValues } from '@/database/search/tokenizeText'
 
 export const MAX_QUERY_LENGTH = 200
 
@@ -13,6 +13,6 @@ const QUOTED_TEXT_OR_WORD = /["“”„«»][^"“”„«»]*["“”«»]|\S+
 /** Each word is a phrase, and so is text in quotation marks. There is no other syntax. */
 export function parseQuery(text: string): SearchQuery {
   return (text.match(QUOTED_TEXT_OR_WORD) ?? [])
-    .map((term) => tokenizeText(term).map((token) => token.value))
+    .map(listTokenValues)
     .filter((phrase) => phrase.length > 0)
 }

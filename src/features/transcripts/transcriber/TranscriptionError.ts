@@ -1,9 +1,7 @@
-export class TranscriptionError extends Error {
-  override readonly name = 'TranscriptionError'
-  readonly reason: 'unavailable' | 'unauthorized' | 'recognizerError'
+import { ClassifiedError } from '@/utils/ClassifiedError'
 
-  constructor(reason: TranscriptionError['reason'], message: string) {
-    super(message)
-    this.reason = reason
-  }
+export class TranscriptionError extends ClassifiedError<
+  'unavailable' | 'unauthorized' | 'recognizerError'
+> {
+  override readonly name = 'TranscriptionError'
 }

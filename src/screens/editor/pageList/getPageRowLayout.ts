@@ -1,3 +1,4 @@
+import { getWritableWidth } from '@/ink/layout/pageLayout'
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens'
 import type { Page } from '@/types/entities'
 import type { Size } from '@/types/geometry'
@@ -17,7 +18,7 @@ export interface PageRowLayout {
 
 export function getThumbnailSize(page: Page, panelWidth: number): Size {
   const maxWidth = panelWidth - 2 * (spacing.md + THUMBNAIL_INSET)
-  const aspectRatio = page.height / (page.width + page.marginWidth)
+  const aspectRatio = page.height / getWritableWidth(page)
   const width = Math.ceil(maxWidth * Math.min(1, MAX_THUMBNAIL_ASPECT_RATIO / aspectRatio))
   return { width, height: Math.ceil(width * aspectRatio) }
 }

@@ -1,0 +1,12 @@
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'))
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1)
+}
+
+/** Without the dot. `path` must have an extension. */
+export function getFileExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1)
+}
