@@ -2,6 +2,7 @@ import { FilterMode, MipmapMode, type SkCanvas, type SkPaint } from '@shopify/re
 import type { Rectangle } from '@/types/geometry'
 import { getPaintedBounds } from '../model/strokeGeometry'
 import type { CenterLine } from './centerLine'
+import { compositeInk } from './highlighterTint'
 import { drawPathCommands } from './inkPaint'
 import { renderImage } from './skiaResources'
 import { buildOutline } from './strokeOutline'
@@ -42,21 +43,27 @@ export function drawStrokeChunk(
 ): void {
   const outline = buildOutline(line, startIndex, endIndex)
   const { x, y, width, height } = getPixelRectangle(line, startIndex, endIndex)
-  if (width * height > MAX_IMAGE_PIXEL_COUNT) return drawPathCommands(canvas, outline, paint)
-  const { scale } = line
+  const { scale, style } = line
+  if (width * height > MAX_IMAGE_PIXEL_COUNT) {
+    return compositeInk(style.tool, paint, (passPaint) =>
+      drawPathCommands(canvas, outline, passPaint)
+    )
+  }
   const image = renderImage(width, height, (imageCanvas) => {
     imageCanvas.translate(-x, -y)
     imageCanvas.scale(scale, scale)
     drawPathCommands(imageCanvas, outline, paint)
   })
   paint.setAntiAlias(false)
-  canvas.drawImageRectOptions(
-    image,
-    { x: 0, y: 0, width, height },
-    { x: x / scale, y: y / scale, width: width / scale, height: height / scale },
-    FilterMode.Linear,
-    MipmapMode.None,
-    paint
+  compositeInk(style.tool, paint, (passPaint) =>
+    canvas.drawImageRectOptions(
+      image,
+      { x: 0, y: 0, width, height },
+      { x: x / scale, y: y / scale, width: width / scale, height: height / scale },
+      FilterMode.Linear,
+      MipmapMode.None,
+      passPaint
+    )
   )
   paint.setAntiAlias(true)
   image.dispose()

@@ -3,6 +3,7 @@ import { PathVerb, Skia, type SkColor } from '@shopify/react-native-skia'
 import { getBoxCorners } from '@/ink/geometry/orientedBox'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import { GRID_SPACING } from '@/ink/rendering/drawPaper'
+import { TINT_CHANNEL_OFFSET } from '@/ink/rendering/highlighterTint'
 import { getInkColor } from '@/ink/rendering/inkPaint'
 import { buildStrokeOutline } from '@/ink/rendering/strokeOutline'
 import { lightPalette } from '@/theme/palettes'
@@ -13,11 +14,23 @@ import type { PageBox } from './pageGeometry'
 // Operators are formatted as text: pdf-lib would allocate one object for each operand. All of them
 // are in the note's page coordinates.
 
-/** Resources that `formatInkStyle` selects by tool name. The blend modes are those of the screen. */
-export const INK_GRAPHICS_STATES: Record<InkTool, { BM: string }> = {
-  pen: { BM: 'Normal' },
-  highlighter: { BM: 'Darken' },
+interface InkPass {
+  tool: InkTool
+  blendMode: string
+  channelOffset: number
 }
+
+/** In paint order. They match the passes of the screen. */
+export const INK_PASSES: readonly InkPass[] = [
+  { tool: 'highlighter', blendMode: 'Lighten', channelOffset: TINT_CHANNEL_OFFSET },
+  { tool: 'highlighter', blendMode: 'Darken', channelOffset: 0 },
+  { tool: 'pen', blendMode: 'Normal', channelOffset: 0 },
+]
+
+/** Resources that `formatInkStyle` selects by the name of their blend mode. */
+export const INK_GRAPHICS_STATES = Object.fromEntries(
+  INK_PASSES.map(({ blendMode }) => [blendMode, { BM: blendMode }])
+)
 
 /** Outline coordinates are integers, this many in a point, since integers are shorter and faster to format. */
 const INK_UNIT_COUNT = 25
@@ -58,8 +71,17 @@ export function formatXObject(resourceName: string, matrix: readonly number[]): 
   return `q ${formatOperator('cm', matrix)}/${resourceName} Do Q\n`
 }
 
-export function clipOperators(operators: string, [minX, minY, maxX, maxY]: PageBox): string {
-  return `q ${formatOperator('re', [minX, minY, maxX - minX, maxY - minY])}W n\n${operators}Q\n`
+function formatRectangle([minX, minY, maxX, maxY]: PageBox): string {
+  return formatOperator('re', [minX, minY, maxX - minX, maxY - minY])
+}
+
+/** A PDF page starts transparent, but the highlighter's blend modes need an opaque backdrop. */
+export function formatPaperFill(box: PageBox): string {
+  return `q 1 g ${formatRectangle(box)}f Q\n`
+}
+
+export function clipOperators(operators: string, box: PageBox): string {
+  return `q ${formatRectangle(box)}W n\n${operators}Q\n`
 }
 
 export function formatImage(image: ImageItem, resourceName: string): string {
@@ -74,8 +96,9 @@ export function formatInkScale(): string {
   return formatOperator('cm', [1 / INK_UNIT_COUNT, 0, 0, 1 / INK_UNIT_COUNT, 0, 0])
 }
 
-export function formatInkStyle(stroke: Stroke): string {
-  return `/${stroke.tool} gs ${formatColor('rg', getInkColor(stroke))}`
+export function formatInkStyle(stroke: Stroke, { blendMode, channelOffset }: InkPass): string {
+  const color = getInkColor(stroke).map((channel) => Math.max(0, channel + channelOffset))
+  return `/${blendMode} gs ${formatColor('rg', color)}`
 }
 
 /** Fills the outline that the screen shows. Coordinates are relative to the stroke's bounds, which keeps them short. */

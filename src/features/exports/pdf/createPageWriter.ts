@@ -1,7 +1,6 @@
 import type { PDFObject, PDFRef } from '@cantoo/pdf-lib'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
-import { INK_LAYERS } from '@/ink/rendering/inkPaint'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Page } from '@/types/entities'
 import {
@@ -10,9 +9,11 @@ import {
   formatInkScale,
   formatInkStyle,
   formatOperator,
+  formatPaperFill,
   formatPaperLines,
   formatXObject,
   INK_GRAPHICS_STATES,
+  INK_PASSES,
   writeStroke,
 } from './contentOperators'
 import { createContentEncoder } from './createContentEncoder'
@@ -31,14 +32,14 @@ function* encodeContent(
 ): Generator<void, Uint8Array> {
   const encoder = createContentEncoder()
   encoder.writeText(leadingOperators + formatInkScale())
-  let previous: Stroke | undefined
-  for (const stroke of strokes) {
-    if (stroke.tool !== previous?.tool || stroke.color !== previous.color) {
-      encoder.writeText(formatInkStyle(stroke))
+  for (const pass of INK_PASSES) {
+    let previousColor: string | undefined
+    for (const stroke of strokes.filter(({ tool }) => tool === pass.tool)) {
+      if (stroke.color !== previousColor) encoder.writeText(formatInkStyle(stroke, pass))
+      writeStroke(encoder, stroke)
+      previousColor = stroke.color
+      yield
     }
-    writeStroke(encoder, stroke)
-    previous = stroke
-    yield
   }
   return encoder.finishStream()
 }
@@ -66,6 +67,7 @@ export function createPageWriter(
     const { strokes, images } = (await getPageContents(runtime).loadPage(page.id)).listItems()
     const view: PageView = background ?? { cropBox: [0, 0, page.width, page.height], rotation: 0 }
     const matrix = getPageMatrix(page, view)
+    const mediaBox = transformBox([0, 0, page.width + page.marginWidth, page.height], matrix)
 
     const xObjects: Record<string, PDFObject | undefined> = { background: background?.form }
     let backgroundOperators = background ? '/background Do\n' : ''
@@ -80,17 +82,16 @@ export function createPageWriter(
         annotationRefs.push(context.register(dictionary))
       }
     }
-    let operators = clipOperators(backgroundOperators, view.cropBox)
+    const hasHighlighter = strokes.some((stroke) => stroke.tool === 'highlighter')
+    let operators = hasHighlighter ? formatPaperFill(mediaBox) : ''
+    operators += clipOperators(backgroundOperators, view.cropBox)
     operators += formatOperator('cm', matrix) + formatPaperLines(page)
     for (const image of images) {
       const resourceName = `image${image.assetId}`
       xObjects[resourceName] = await getImageRef(image)
       operators += formatImage(image, resourceName)
     }
-    const orderedStrokes = INK_LAYERS.flatMap((tool) =>
-      strokes.filter((stroke) => stroke.tool === tool)
-    )
-    const contents = await runtime.scheduler.runTask(encodeContent(operators, orderedStrokes), {
+    const contents = await runtime.scheduler.runTask(encodeContent(operators, strokes), {
       priority: 'visible',
       signal,
     })
@@ -100,7 +101,7 @@ export function createPageWriter(
       context.obj({
         Type: 'Page',
         Parent: pageTreeRef,
-        MediaBox: transformBox([0, 0, page.width + page.marginWidth, page.height], matrix),
+        MediaBox: mediaBox,
         Rotate: view.rotation,
         Resources: { XObject: xObjects, ExtGState: INK_GRAPHICS_STATES },
         Contents: context.register(context.stream(contents, { Filter: 'FlateDecode' })),

@@ -111,7 +111,7 @@ describe('exportPdf', () => {
     expect(measureBoundsError(raster, MAGENTA, [20, 20, 120, 50])).toBeLessThan(1)
   })
 
-  it('leaves black text dark under the highlighter, and pen ink opaque above it', async () => {
+  it('tints black to a dark shade of the highlighter, and leaves pen ink opaque above it', async () => {
     const { session } = await createSessionWithPdf(
       await createPdf([{ text: 'I', size: [200, 200] }])
     )
@@ -128,7 +128,7 @@ describe('exportPdf', () => {
     drawOnPage(session, 0, [[120, 65]])
 
     const [{ raster }] = await exportPages(session)
-    expect(getPixelColor(raster, 45, 65)).toEqual(BLACK)
+    expect(getPixelColor(raster, 45, 65)).toEqual([89, 63, 0])
     expect(getPixelColor(raster, 90, 65)).toEqual([0xff, 0xe5, 0x66])
     expect(getPixelColor(raster, 120, 65)).toEqual([0, 0, 255])
   })
