@@ -8,6 +8,7 @@ import {
 } from '@zip.js/zip.js'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
+import { readNoteContent } from '@/features/backups/api/readNoteContent'
 import { CHUNK_ROW_COUNT } from '@/features/backups/format/tableFormats'
 import { createNotebook } from '@/features/notebooks/api/createNotebook'
 import { renameNote } from '@/features/notes/api/renameNote'
@@ -291,4 +292,25 @@ test('only a saved backup of the whole library sets the date of the last backup'
   await saveBackup(runtime)
   expect(getLastBackupAt()).toBeGreaterThan(0)
   expect(await services.fileStore.listFiles('temporary')).toEqual([])
+})
+
+test('a missing asset file is reported with its note at backup and at restore', async () => {
+  const { runtime, services, noteIds } = await createLibrary()
+  await saveBackup(runtime)
+  expect(runtime.notices.store.getState().notices).toEqual([])
+
+  const { assets } = await readNoteContent(runtime.database, noteIds[1])
+  await services.fileStore.deletePath(assets[0].file_path)
+  const target = await createTestRuntime()
+  const summary = await restoreFromBytes(target.runtime, await saveBackup(runtime))
+  expect(summary.addedCount).toBe(2)
+  for (const { notices } of [runtime, target.runtime]) {
+    expect(notices.store.getState().notices).toMatchObject([
+      {
+        tone: 'warning',
+        message: '1 note in this backup is incomplete',
+        detail: expect.stringContaining('from “Budget” when'),
+      },
+    ])
+  }
 })

@@ -1,6 +1,7 @@
 import { extractBackup, type RestorePrompts } from '@/features/backups/api/extractBackup'
 import { importBackup, type RestoreSummary } from '@/features/backups/api/importBackup'
 import { runInTemporaryDirectory } from '@/features/backups/api/workspace'
+import { reportMissingAssets } from '@/features/backups/utils/reportMissingAssets'
 import { getPdfTextIndexer } from '@/features/documents/stores/pdfTextIndexer'
 import { getLock } from '@/features/lock/stores/lock'
 import type { Runtime } from '@/runtime/Runtime'
@@ -37,6 +38,7 @@ export async function restoreBackup(
       }
     )
     void getPdfTextIndexer(runtime).resumeIndexing()
+    reportMissingAssets(runtime, backup.manifest)
     return summary
   })
 }

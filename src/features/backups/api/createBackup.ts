@@ -9,6 +9,8 @@ import type { ArchiveRequest } from '@/services/Archiver'
 import { scaleProgress } from '@/utils/cancellation'
 import type { OperationRunner } from '@/utils/OperationRunner'
 import { BackupError } from '../BackupError'
+import type { Manifest } from '../format/manifest'
+import { reportMissingAssets } from '../utils/reportMissingAssets'
 import { readNoteContent } from './readNoteContent'
 import { requireFreeSpace, runInTemporaryDirectory } from './workspace'
 import { writeBackupEntries } from './writeBackupEntries'
@@ -33,7 +35,7 @@ async function writeArchive(
   runtime: Runtime,
   noteId: number | null,
   request: ArchiveRequest
-): Promise<void> {
+): Promise<Manifest> {
   const { database } = runtime
   const { archiver, fileStore } = runtime.services
   requireIdleRecorder(runtime)
@@ -46,7 +48,7 @@ async function writeArchive(
       : (await readNoteContent(database, noteId)).assets
   // Each asset exists twice: as an entry file and in the archive.
   await requireFreeSpace(fileStore, 2 * assets.reduce((sum, asset) => sum + asset.byte_size, 0))
-  await database.readSnapshot(() =>
+  const manifest = await database.readSnapshot(() =>
     writeBackupEntries(
       runtime,
       noteId,
@@ -60,6 +62,7 @@ async function writeArchive(
   })
   // Frees the space that saving to this device needs.
   await fileStore.deletePath(request.directory)
+  return manifest
 }
 
 /** Writes a backup file and asks the user where to save it. */
@@ -80,7 +83,7 @@ export function createBackup(
       t('backup.fileNameSuffix', { date: format(createdAt, 'yyyy-MM-dd') })
     )
     const archivePath = `${temporaryDirectory}/${fileName}`
-    await runOperation(t('backup.backingUp'), (options) =>
+    const manifest = await runOperation(t('backup.backingUp'), (options) =>
       // Keyboards differ in how they compose accents, so both directions use the NFC form.
       writeArchive(runtime, noteId, {
         ...options,
@@ -92,8 +95,10 @@ export function createBackup(
     // The app can lock during a long backup, and the save dialog would open above the Lock screen.
     await lock.waitUntilUnlocked()
     const result = await filePicker.saveFile(archivePath, 'application/zip')
-    if (result === 'saved' && noteId === null)
-      getSettings(runtime).updateSettings({ lastBackupAt: createdAt })
+    if (result === 'saved') {
+      if (noteId === null) getSettings(runtime).updateSettings({ lastBackupAt: createdAt })
+      reportMissingAssets(runtime, manifest)
+    }
     return result
   })
 }

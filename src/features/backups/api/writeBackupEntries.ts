@@ -18,7 +18,7 @@ export async function writeBackupEntries(
   noteId: number | null,
   outputDirectory: FilePath,
   options: OperationOptions
-): Promise<void> {
+): Promise<Manifest> {
   const notes = await database.query
     .selectFrom('notes')
     .select(['id', 'notebook_id', ...NOTE_COLUMNS])
@@ -87,4 +87,5 @@ export async function writeBackupEntries(
     })
   }
   await fileStore.writeText(`${outputDirectory}/${MANIFEST_ENTRY}`, JSON.stringify(manifest))
+  return manifest
 }
