@@ -28,13 +28,23 @@ const TONES = {
   { icon: IconName } & Record<'accent' | 'fill' | 'border', ColorToken>
 >
 
+interface NoticeAction {
+  label: string
+  onPress: () => void
+}
+
 interface NoticeBoxProps {
   tone?: keyof typeof TONES
   message: string
   detail?: string
-  action?: { label: string; onPress: () => void }
+  action?: NoticeAction
+  secondaryAction?: NoticeAction
   style?: StyleProp<ViewStyle>
   onDismiss?: () => void
+}
+
+function renderAction({ label, onPress }: NoticeAction): ReactElement {
+  return <Button variant="plain" label={label} style={styles.action} onPress={() => onPress()} />
 }
 
 export function NoticeBox({
@@ -42,6 +52,7 @@ export function NoticeBox({
   message,
   detail,
   action,
+  secondaryAction,
   style,
   onDismiss,
 }: NoticeBoxProps): ReactElement {
@@ -62,14 +73,8 @@ export function NoticeBox({
           <Typography variant={detail ? 'bodyStrong' : 'body'}>{message}</Typography>
           {detail ? <Typography color="textSecondary">{detail}</Typography> : null}
         </View>
-        {action && (
-          <Button
-            variant="plain"
-            label={action.label}
-            style={styles.action}
-            onPress={() => action.onPress()}
-          />
-        )}
+        {action && renderAction(action)}
+        {secondaryAction && renderAction(secondaryAction)}
       </View>
       {onDismiss && (
         <IconButton

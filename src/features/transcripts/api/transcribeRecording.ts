@@ -8,8 +8,7 @@ import type { ChunkResult } from '../transcriber/advanceCheckpoint'
 import { parseCheckpoint } from '../transcriber/checkpoint'
 import { createTranscriber } from '../transcriber/createTranscriber'
 import { TranscriptionError } from '../transcriber/TranscriptionError'
-import { buildWordInserts } from './buildWordInserts'
-import { buildStateTransition } from './transcriptStatements'
+import { buildChunkStatements, buildStateTransition } from './transcriptStatements'
 
 export const TRANSCRIPT_STATE_TOPICS: readonly QueryTopic[] = [
   'transcripts',
@@ -32,18 +31,12 @@ export async function transcribeRecording(
   }
 
   /** If the recording has been deleted, its foreign key rejects the whole batch. */
-  async function saveChunk({ words, checkpoint }: ChunkResult): Promise<void> {
+  async function saveChunk(result: ChunkResult): Promise<void> {
     await runtime.scheduler.waitForSlice({ priority: 'background', signal })
-    const statements = [
-      ...buildWordInserts(database, id, words),
-      database.query
-        .updateTable('recordings')
-        .set({ transcript_checkpoint: checkpoint && JSON.stringify(checkpoint) })
-        .where('id', '=', id),
-    ]
-    await (checkpoint
+    const statements = buildChunkStatements(database, id, result)
+    await (result.checkpoint
       ? database.commitBatch(statements, { noteId, topics: ['transcripts', 'search'] })
-      : commitStateChange(...statements, buildStateTransition(database, id, 'done')))
+      : commitStateChange(...statements))
   }
 
   try {

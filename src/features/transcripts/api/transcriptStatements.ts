@@ -2,7 +2,9 @@ import type { Database } from '@/database/openDatabase'
 import { buildTranscriptIndexDeletion } from '@/database/search/indexStatements'
 import type { Statement } from '@/database/statements'
 import type { TranscriptState } from '@/types/entities'
+import type { ChunkResult } from '../transcriber/advanceCheckpoint'
 import type { TranscriptFailureReason } from '../types'
+import { buildWordInserts } from './buildWordInserts'
 
 const PREVIOUS_STATES: Record<TranscriptState, TranscriptState[]> = {
   pending: ['failed', 'unavailable'],
@@ -24,6 +26,22 @@ export function buildStateTransition(
     .set({ transcript_state: state, transcript_failure_reason: failureReason })
     .where('id', '=', recordingId)
     .where('transcript_state', 'in', PREVIOUS_STATES[state])
+}
+
+/** Stores a chunk's words with its checkpoint. The last chunk completes the transcription. */
+export function buildChunkStatements(
+  database: Database,
+  recordingId: number,
+  { words, checkpoint }: ChunkResult
+): Statement[] {
+  return [
+    ...buildWordInserts(database, recordingId, words),
+    database.query
+      .updateTable('recordings')
+      .set({ transcript_checkpoint: checkpoint && JSON.stringify(checkpoint) })
+      .where('id', '=', recordingId),
+    ...(checkpoint ? [] : [buildStateTransition(database, recordingId, 'done')]),
+  ]
 }
 
 /** Deletes the transcript, corrections included, and queues the recording in `language`. */

@@ -13,7 +13,7 @@ import { getTranscriptionQueue } from '../stores/transcriptionQueue'
 import type { DisplayState } from '../utils/getDisplayState'
 import { TranscriptionProgress } from './TranscriptionProgress'
 
-type ActionName = 'retry' | 'continue' | 'changeLanguage' | 'openSettings'
+type ActionName = 'retry' | 'skip' | 'continue' | 'changeLanguage' | 'openSettings'
 
 const PRESENTATIONS: Record<DisplayState, { icon: IconName; actionNames: ActionName[] }> = {
   recording: { icon: 'mic', actionNames: [] },
@@ -22,7 +22,7 @@ const PRESENTATIONS: Record<DisplayState, { icon: IconName; actionNames: ActionN
   silent: { icon: 'volume-x', actionNames: ['changeLanguage'] },
   unavailable: { icon: 'languages', actionNames: ['retry', 'changeLanguage'] },
   unauthorized: { icon: 'captions-off', actionNames: ['retry', 'openSettings'] },
-  recognizerError: { icon: 'circle-alert', actionNames: ['retry'] },
+  recognizerError: { icon: 'circle-alert', actionNames: ['retry', 'skip'] },
   cancelledByUser: { icon: 'circle-pause', actionNames: ['continue'] },
 }
 
@@ -55,6 +55,7 @@ export function TranscriptStatusMessage({
   const retryTranscription = (): void => void queue.retryTranscription(recordingId)
   const actions: Record<ActionName, { label: string; onPress: () => void }> = {
     retry: { label: t('common.retry'), onPress: retryTranscription },
+    skip: { label: t('transcript.skip'), onPress: () => void queue.skipFailedChunk(recordingId) },
     continue: { label: t('transcript.continue'), onPress: retryTranscription },
     changeLanguage: { label: t('transcript.changeLanguage'), onPress: onChangeLanguage },
     openSettings: {
@@ -75,7 +76,14 @@ export function TranscriptStatusMessage({
   if (hasText) {
     return (
       <View style={styles.banner}>
-        {progress || <NoticeBox tone="warning" message={title} action={actions[actionNames[0]]} />}
+        {progress || (
+          <NoticeBox
+            tone="warning"
+            message={title}
+            action={actions[actionNames[0]]}
+            secondaryAction={actions[actionNames[1]]}
+          />
+        )}
       </View>
     )
   }

@@ -211,3 +211,28 @@ test('waits while the disk is full, then completes', async () => {
   await advanceChunks(3)
   expect(await getText()).toBe(joinWordTexts(SPEECH))
 })
+
+test.each([
+  [0, { startMs: 0, endMs: 40_000 }],
+  [40_000, { startMs: 45_000, endMs: 80_000 }],
+  [80_000, { startMs: 85_000, endMs: 110_000 }],
+])('skipping a failing chunk at %i ms omits only %j', async (failingStartMs, expectedGap) => {
+  const { runtime, services, session } = await createTestSession()
+  const { recognizeRange } = Object.assign(services.speechRecognizer, { words: SPEECH })
+  services.speechRecognizer.recognizeRange = async (request) =>
+    request.startMs === failingStartMs ? { status: 'fatal', message: '' } : recognizeRange(request)
+  const queue = getTranscriptionQueue(runtime)
+  const recordingId = await createTestRecording(runtime, session.noteId, { durationMs: 110_000 })
+  await advanceChunks()
+  expect(await getTranscriptStatus(runtime, recordingId)).toMatchObject({ state: 'failed' })
+
+  await Promise.all([queue.skipFailedChunk(recordingId), queue.skipFailedChunk(recordingId)])
+  await advanceChunks()
+  expect(await getTranscriptStatus(runtime, recordingId)).toMatchObject({ state: 'done' })
+  const segments = await listSegments(runtime, recordingId, 0, 1000)
+  expect(segments.flatMap((segment) => segment.words)).toMatchObject([
+    ...SPEECH.filter((word) => word.endMs <= expectedGap.startMs),
+    { text: '[Not transcribed]', ...expectedGap },
+    ...SPEECH.filter((word) => word.startMs >= expectedGap.endMs),
+  ])
+})

@@ -5,7 +5,9 @@ import { findRecording } from '@/features/recordings/api/listRecordings'
 import { getRecorder } from '@/features/recordings/stores/recorder'
 import type { Recording } from '@/features/recordings/types'
 import type { Runtime } from '@/runtime/Runtime'
+import { createSerialQueue } from '@/utils/createSerialQueue'
 import { memoizeByScope } from '@/utils/memoizeByScope'
+import { buildChunkSkip } from '../api/buildChunkSkip'
 import { findQueuedRecording } from '../api/findQueuedRecording'
 import { TRANSCRIPT_STATE_TOPICS, transcribeRecording } from '../api/transcribeRecording'
 import { buildStateTransition, buildTranscriptReset } from '../api/transcriptStatements'
@@ -21,6 +23,7 @@ export const getTranscriptionQueue = memoizeByScope((runtime: Runtime) => {
   const store = createStore<{ activeRecordingId: number | null }>(() => ({
     activeRecordingId: null,
   }))
+  const enqueueSkip = createSerialQueue()
   let activeJob: { recording: Recording; controller: AbortController } | null = null
   let pendingChangeCount = 0
   let isDraining = false
@@ -115,6 +118,12 @@ export const getTranscriptionQueue = memoizeByScope((runtime: Runtime) => {
     /** Continues a failed or unavailable transcription from its checkpoint. */
     retryTranscription: (recordingId: number): Promise<void> =>
       commitChange(recordingId, [buildStateTransition(database, recordingId, 'pending')]),
+    /** Calls are serialized, so a double tap does not store the same words twice. */
+    skipFailedChunk: (recordingId: number): Promise<void> =>
+      enqueueSkip(async () => {
+        const statements = await buildChunkSkip(runtime, recordingId)
+        if (statements.length > 0) await commitChange(recordingId, statements)
+      }).catch(notices.reportError),
     /** Replaces the transcript, unless `language` is unavailable, which would leave the user with none. */
     async restartTranscription(recordingId: number, language: string): Promise<void> {
       if (await services.speechRecognizer.isLanguageAvailable(language)) {

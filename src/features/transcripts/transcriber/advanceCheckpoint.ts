@@ -46,3 +46,31 @@ export function advanceCheckpoint(checkpoint: Checkpoint, range: RecognizedRange
     },
   }
 }
+
+/** Replaces the chunk at `checkpoint.nextStartMs` with one segment of `placeholderText`, which spans the audio that no other chunk covers. */
+export function skipChunk(
+  checkpoint: Checkpoint,
+  fileDurationMs: number,
+  placeholderText: string
+): ChunkResult {
+  const chunkEndMs = checkpoint.nextStartMs + CHUNK_DURATION_MS
+  const isLastChunk = chunkEndMs >= fileDurationMs
+  const endMs = isLastChunk ? fileDurationMs : chunkEndMs - CHUNK_OVERLAP_MS
+  const recognizedEndMs =
+    checkpoint.nextStartMs === 0 ? 0 : checkpoint.nextStartMs + CHUNK_OVERLAP_MS
+  const segments = [
+    ...splitIntoSegments(checkpoint.pendingWords),
+    [{ text: placeholderText, startMs: Math.min(recognizedEndMs, endMs), endMs }],
+  ]
+  return {
+    words: assignSegmentIndexes(segments, checkpoint.nextSegmentIndex),
+    checkpoint: isLastChunk
+      ? null
+      : {
+          nextStartMs: endMs,
+          nextSegmentIndex: checkpoint.nextSegmentIndex + segments.length,
+          pendingWords: [],
+          progress: endMs / fileDurationMs,
+        },
+  }
+}
