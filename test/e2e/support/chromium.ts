@@ -11,6 +11,27 @@ const EXECUTABLE_CANDIDATES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ]
 
+const DISABLED_FEATURES = [
+  // Even headless, each window starts renderer processes for its toolbar, and one in reserve.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // Chromium reads only the last `--disable-features`, so these repeat Playwright's defaults.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+]
+
 export const CONTEXT_OPTIONS = { viewport: { width: 1180, height: 820 }, locale: 'en-US' }
 
 function findChromiumPath() {
@@ -36,6 +57,7 @@ export function getLaunchOptions({
   return {
     executablePath: findChromiumPath(),
     args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-quic',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
