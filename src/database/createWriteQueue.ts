@@ -25,7 +25,7 @@ export interface BatchOptions {
   deletedNoteIds?: readonly number[]
 }
 
-export interface WriteStatus {
+interface WriteStatus {
   /** Set while batches wait for a retry. */
   failure: StorageFailure | null
 }
