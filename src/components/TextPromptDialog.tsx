@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StorageFullError } from '@/services/StorageFullError'
+import { describeFailure } from '@/i18n/describeFailure'
 import { normalizeTitle } from '@/utils/normalizeTitle'
 import { Button } from './Button'
 import { Dialog } from './Dialog'
@@ -47,9 +47,7 @@ export function TextPromptDialog({
       await onSubmit(value.trim())
       onClose()
     } catch (error) {
-      setErrorMessage(
-        t(error instanceof StorageFullError ? 'common.storageFull' : 'common.saveFailed')
-      )
+      setErrorMessage(describeFailure(error, t))
     } finally {
       setIsSubmitting(false)
     }

@@ -25,8 +25,11 @@ export interface Notices {
   /** Replaces a notice with the same `message`. */
   showNotice: (content: NoticeContent) => void
   dismissNotice: (id: number) => void
+  dismissMessage: (message: string) => void
   /** Shows "Storage full" if that is the cause, otherwise `message`. Ignores a cancellation. */
   reportError: (error: unknown, message?: string) => void
+  /** `reportError` for a change that could not be stored. */
+  reportSaveError: (error: unknown) => void
 }
 
 export function createNotices(i18n: I18n): Notices {
@@ -40,22 +43,28 @@ export function createNotices(i18n: I18n): Notices {
     store.setState({ notices: [...otherNotices, { ...content, id: ++lastId }] })
   }
 
+  function reportError(cause: unknown, message: string = i18n.t('common.unexpectedError')): void {
+    if (cause instanceof CancellationError) return
+    if (classifyStorageFailure(cause) !== 'storageFull')
+      return showNotice({ tone: 'error', cause, message })
+    const storageFullMessage = i18n.t('common.storageFull')
+    // An existing notice keeps its `detail`, which can say that a recording has stopped.
+    const detail =
+      store.getState().notices.find((notice) => notice.message === storageFullMessage)?.detail ??
+      i18n.t('common.storageFullDetail')
+    showNotice({ tone: 'error', cause, message: storageFullMessage, detail })
+  }
+
+  function removeNotices(predicate: (notice: Notice) => boolean): void {
+    store.setState(({ notices }) => ({ notices: notices.filter((notice) => !predicate(notice)) }))
+  }
+
   return {
     store,
     showNotice,
-    dismissNotice(id) {
-      store.setState(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) }))
-    },
-    reportError(cause, message = i18n.t('common.unexpectedError')) {
-      if (cause instanceof CancellationError) return
-      if (classifyStorageFailure(cause) !== 'storageFull')
-        return showNotice({ tone: 'error', cause, message })
-      const storageFullMessage = i18n.t('common.storageFull')
-      // An existing notice keeps its `detail`, which can say that a recording has stopped.
-      const detail =
-        store.getState().notices.find((notice) => notice.message === storageFullMessage)?.detail ??
-        i18n.t('common.storageFullDetail')
-      showNotice({ tone: 'error', cause, message: storageFullMessage, detail })
-    },
+    reportError,
+    reportSaveError: (error) => reportError(error, i18n.t('common.saveFailed')),
+    dismissNotice: (id) => removeNotices((notice) => notice.id === id),
+    dismissMessage: (message) => removeNotices((notice) => notice.message === message),
   }
 }

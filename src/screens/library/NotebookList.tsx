@@ -25,9 +25,7 @@ export function NotebookList({
   const runtime = useRuntime()
 
   function moveNotebook(fromIndex: number, toIndex: number): void {
-    reorderNotebooks(runtime, notebooks, fromIndex, toIndex).catch((error) =>
-      runtime.notices.reportError(error, t('common.saveFailed'))
-    )
+    reorderNotebooks(runtime, notebooks, fromIndex, toIndex).catch(runtime.notices.reportSaveError)
   }
 
   return (

@@ -21,6 +21,5 @@ export function reportBackupError(
 
 /** An earlier failure would otherwise stay beside the result of the next attempt. */
 export function dismissBackupError({ notices }: Runtime, message: string): void {
-  const notice = notices.store.getState().notices.find((shown) => shown.message === message)
-  if (notice) notices.dismissNotice(notice.id)
+  notices.dismissMessage(message)
 }

@@ -39,7 +39,7 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       topics: edits.some(affectsIdeas) ? ['ideas'] : [],
     })
       .finally(() => releases.forEach((releasePage) => releasePage()))
-      .catch((error) => runtime.notices.reportError(error, runtime.i18n.t('common.saveFailed')))
+      .catch(runtime.notices.reportSaveError)
   }
 
   function applyAndSaveEdits(edits: readonly PageEdit[]): void {

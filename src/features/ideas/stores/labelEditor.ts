@@ -24,10 +24,6 @@ export const getLabelEditor = memoizeByScope((session: NoteSession) => {
     return { recordingId, audioOffsetMs: player.getPositionMs() }
   }
 
-  function reportFailure(error: unknown): void {
-    notices.reportError(error, i18n.t('common.saveFailed'))
-  }
-
   return {
     store,
     editLabel: (target: LabelTarget): void => store.setState({ target }),
@@ -43,7 +39,7 @@ export const getLabelEditor = memoizeByScope((session: NoteSession) => {
     },
     async removeLabel(target: LabelTarget): Promise<void> {
       const restoreLabel = (): void =>
-        void saveIdeaLabel(session, target, target.label ?? '').catch(reportFailure)
+        void saveIdeaLabel(session, target, target.label ?? '').catch(notices.reportSaveError)
       try {
         await saveIdeaLabel(session, target, '')
         notices.showNotice({
@@ -52,7 +48,7 @@ export const getLabelEditor = memoizeByScope((session: NoteSession) => {
           action: { label: i18n.t('recording.labels.restore'), onPress: restoreLabel },
         })
       } catch (error) {
-        reportFailure(error)
+        notices.reportSaveError(error)
       }
     },
   }

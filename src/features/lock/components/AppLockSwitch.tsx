@@ -23,7 +23,7 @@ export function AppLockSwitch(): ReactElement {
       if (result === 'failed')
         notices.showNotice({ tone: 'error', message: t('lock.changeFailed') })
     } catch (error) {
-      notices.reportError(error, t('common.saveFailed'))
+      notices.reportSaveError(error)
     }
   }
 

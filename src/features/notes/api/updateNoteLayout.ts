@@ -21,7 +21,7 @@ function clampWidth(
 
 /** Leaves the modification time as it is. A storage failure is retried; any other is shown. */
 export function updateNoteLayout(
-  { database, notices, i18n }: Runtime,
+  { database, notices }: Runtime,
   noteId: number,
   changes: Partial<NoteLayout>
 ): Promise<void> {
@@ -37,7 +37,5 @@ export function updateNoteLayout(
       last_page_index: changes.lastPageIndex,
     })
     .where('id', '=', noteId)
-  return database
-    .commitBatch([update], { noteId, topics: ['note'] })
-    .catch((error) => notices.reportError(error, i18n.t('common.saveFailed')))
+  return database.commitBatch([update], { noteId, topics: ['note'] }).catch(notices.reportSaveError)
 }

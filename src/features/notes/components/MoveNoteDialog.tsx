@@ -26,9 +26,7 @@ export function MoveNoteDialog({ note, onClose }: MoveNoteDialogProps): ReactEle
 
   function moveToNotebook(notebookId: number): void {
     onClose()
-    moveNote(runtime, note.id, notebookId).catch((error) =>
-      runtime.notices.reportError(error, t('common.saveFailed'))
-    )
+    moveNote(runtime, note.id, notebookId).catch(runtime.notices.reportSaveError)
   }
 
   if (isCreatingNotebook) {

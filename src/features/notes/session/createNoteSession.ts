@@ -27,8 +27,8 @@ export function createNoteSession(runtime: Runtime, note: Note): NoteSession {
     initialNote: note,
     history: createHistory(),
     saveEdit(statements, topics) {
-      commitNoteEdit(runtime, note.id, statements, { topics }).catch((error) =>
-        runtime.notices.reportError(error, runtime.i18n.t('common.saveFailed'))
+      commitNoteEdit(runtime, note.id, statements, { topics }).catch(
+        runtime.notices.reportSaveError
       )
     },
     onClose: closure.addListener,

@@ -9,7 +9,7 @@ export interface PageChangeEvent {
 
 /** Queues the event. It is dropped if its page or recording is deleted first. */
 export function addPageChangeEvent(
-  { database, notices, i18n }: Runtime,
+  { database, notices }: Runtime,
   pageId: number,
   { recordingId, audioOffsetMs }: AudioPosition
 ): void {
@@ -18,9 +18,7 @@ export function addPageChangeEvent(
      SELECT ?, ?, recordings.id, pages.id FROM recordings, pages WHERE recordings.id = ? AND pages.id = ?`,
     [database.allocateId('page_change_events'), audioOffsetMs, recordingId, pageId]
   )
-  database
-    .commitBatch([insert])
-    .catch((error) => notices.reportError(error, i18n.t('common.saveFailed')))
+  database.commitBatch([insert]).catch(notices.reportSaveError)
 }
 
 /** Returns the recording's events in time order. */

@@ -19,7 +19,7 @@ export function updateRecording(
   update: RecordingUpdate,
   otherStatements: readonly Statement[] = []
 ): void {
-  const { database, queryClient, notices, i18n } = runtime
+  const { database, queryClient, notices } = runtime
   const pendingUpdates = getPendingUpdates(runtime)
   const statement = database.query
     .updateTable('recordings')
@@ -33,7 +33,7 @@ export function updateRecording(
   void queryClient.invalidateQueries({ queryKey: ['recordings', 'list', noteId] })
   database
     .commitBatch([statement, ...otherStatements], { noteId, topics: ['recordings'] })
-    .catch((error) => notices.reportError(error, i18n.t('common.saveFailed')))
+    .catch(notices.reportSaveError)
     .finally(() => {
       if (pendingUpdates.get(id) === update) pendingUpdates.delete(id)
     })

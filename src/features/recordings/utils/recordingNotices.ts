@@ -24,9 +24,7 @@ export function showRecorderNotice(runtime: Runtime, content: NoticeContent): vo
 
 export function dismissRecorderNotices(runtime: Runtime): void {
   const shownMessages = getShownMessages(runtime)
-  for (const { id, message } of runtime.notices.store.getState().notices) {
-    if (shownMessages.has(message)) runtime.notices.dismissNotice(id)
-  }
+  shownMessages.forEach(runtime.notices.dismissMessage)
   shownMessages.clear()
 }
 

@@ -5,7 +5,7 @@ import { memoizeByScope } from '@/utils/memoizeByScope'
 import { settingsSchema, type Settings } from '../utils/settingsSchema'
 import { findDefaultLanguage } from '../utils/transcriptionLanguages'
 
-export const getSettings = memoizeByScope(({ services, notices, i18n }: Runtime) => {
+export const getSettings = memoizeByScope(({ services, notices }: Runtime) => {
   const transcriptionLanguage = findDefaultLanguage(services.appLifecycle.getLanguageTags())
   const defaultSettings = settingsSchema.parse({ appLockEnabled: false, transcriptionLanguage })
   // The lock counts as on until loadSettings has read that it is off.
@@ -42,7 +42,7 @@ export const getSettings = memoizeByScope(({ services, notices, i18n }: Runtime)
     /** Applies `changes` at once. If storing fails, the user is told and they hold until the app exits. */
     updateSettings(changes: Partial<Omit<Settings, 'appLockEnabled'>>): void {
       store.setState(changes)
-      saveSettings({}).catch((error) => notices.reportError(error, i18n.t('common.saveFailed')))
+      saveSettings({}).catch(notices.reportSaveError)
     },
   }
 })

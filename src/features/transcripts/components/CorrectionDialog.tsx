@@ -6,7 +6,7 @@ import { Button } from '@/components/Button'
 import { Dialog } from '@/components/Dialog'
 import { TextField } from '@/components/TextField'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
-import { StorageFullError } from '@/services/StorageFullError'
+import { describeFailure } from '@/i18n/describeFailure'
 import { formatDuration } from '@/utils/formatDuration'
 import { correctSegment, MAX_SEGMENT_TEXT_LENGTH, restoreSegment } from '../api/correctSegment'
 import type { TranscriptSegment, TranscriptWord } from '../types'
@@ -48,7 +48,7 @@ export function CorrectionDialog({
   function getErrorText(): string | undefined {
     if (isTooLong) return t('transcript.correction.tooLong', { limit: MAX_SEGMENT_TEXT_LENGTH })
     if (!error) return undefined
-    return t(error instanceof StorageFullError ? 'common.storageFull' : 'common.saveFailed')
+    return describeFailure(error, t)
   }
 
   return (
