@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from './Button'
 import { Dialog } from './Dialog'
@@ -12,7 +12,6 @@ interface ConfirmDialogProps {
   isDestructive?: boolean
   onConfirm: () => void
   onCancel: () => void
-  children?: ReactNode
 }
 
 export function ConfirmDialog({

@@ -32,7 +32,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       isSelected={isSelected}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
+      style={[iconButtonStyles.button, fill && { backgroundColor: colors[fill] }, style]}
       pressedStyle={{ backgroundColor: colors[pressedFill] }}
       {...touchableProps}
     >
@@ -41,7 +41,8 @@ export function IconButton({
   )
 }
 
-const styles = StyleSheet.create({
+/** Also for an icon-sized button whose content is not one `Icon`. */
+export const iconButtonStyles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,

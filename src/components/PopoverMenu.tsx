@@ -12,7 +12,7 @@ import { ModalLayer } from './modal/ModalLayer'
 /** Closes the enclosing menu. */
 export const CloseMenuContext = createContext<(() => void) | null>(null)
 
-interface PopoverMenuProps {
+export interface PopoverMenuProps {
   /** The accessible name of the open menu. */
   label: string
   /** At the default text size. */

@@ -8,7 +8,6 @@ import { TextField } from './TextField'
 
 interface TextPromptDialogProps {
   title: string
-  message?: string
   /** The field's label. */
   label: string
   placeholder?: string
@@ -26,7 +25,6 @@ interface TextPromptDialogProps {
 /** Open while it is mounted. */
 export function TextPromptDialog({
   title,
-  message,
   initialValue = '',
   confirmLabel,
   allowsEmptyValue = false,
@@ -56,7 +54,6 @@ export function TextPromptDialog({
   return (
     <Dialog
       title={title}
-      message={message}
       ignoresBackdropPress={value !== initialValue}
       onClose={onClose}
       actions={

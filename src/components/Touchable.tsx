@@ -50,7 +50,7 @@ export function Touchable({
         const durationMs =
           pressStartMs.current === null ? 0 : performance.now() - pressStartMs.current
         pressStartMs.current = null
-        if (isPressAllowed?.(event, durationMs) ?? true) onPress?.(event)
+        if (isPressAllowed(event, durationMs)) onPress?.(event)
       }}
       style={({ pressed }) => [
         style,

@@ -11,7 +11,7 @@ import { Modal, StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import { ContentHiddenContext } from '../ContentHiddenContext'
-import { PressGuardContext } from '../PressGuardContext'
+import { allowEveryPress, PressGuardContext } from '../PressGuardContext'
 import { createModalStack } from './createModalStack'
 
 interface ModalLayerProps {
@@ -62,7 +62,7 @@ function NativeLayer({ label, onClose, children }: ModalLayerProps): ReactElemen
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={closeTopLayer}>
-        <PressGuardContext value={null}>
+        <PressGuardContext value={allowEveryPress}>
           <View aria-hidden={nestedLayer !== null} style={styles.root}>
             <NestedLayerContext value={setNestedLayer}>{children}</NestedLayerContext>
           </View>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton } from '@/components/IconButton'
-import { PopoverMenu } from '@/components/PopoverMenu'
+import { IconMenu } from '@/components/IconMenu'
 
 /** The menu of the note or notebook named `title`. */
 export function OptionsMenu({
@@ -14,13 +13,8 @@ export function OptionsMenu({
   const { t } = useTranslation()
   const label = t('library.options', { title })
   return (
-    <PopoverMenu
-      label={label}
-      renderAnchor={(openMenu) => (
-        <IconButton icon="ellipsis" color="textSecondary" label={label} onPress={openMenu} />
-      )}
-    >
+    <IconMenu icon="ellipsis" color="textSecondary" label={label}>
       {children}
-    </PopoverMenu>
+    </IconMenu>
   )
 }

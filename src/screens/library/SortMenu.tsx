@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton } from '@/components/IconButton'
+import { IconMenu } from '@/components/IconMenu'
 import { MenuItem } from '@/components/MenuItem'
-import { PopoverMenu } from '@/components/PopoverMenu'
 import { useSetting } from '@/features/settings/hooks/useSetting'
 import { getSettings } from '@/features/settings/stores/settings'
 import { useRuntime } from '@/runtime/useRuntime'
@@ -17,13 +16,7 @@ export function SortMenu(): ReactElement {
   const settings = getSettings(useRuntime())
   const selectedSort = useSetting(({ librarySort }) => librarySort)
   return (
-    <PopoverMenu
-      label={t('library.sort')}
-      width={264}
-      renderAnchor={(openMenu) => (
-        <IconButton icon="arrow-up-down" label={t('library.sort')} onPress={openMenu} />
-      )}
-    >
+    <IconMenu icon="arrow-up-down" label={t('library.sort')} width={264}>
       {SORT_OPTIONS.map(({ sort, icon }) => (
         <MenuItem
           key={sort}
@@ -33,6 +26,6 @@ export function SortMenu(): ReactElement {
           onPress={() => settings.updateSettings({ librarySort: sort })}
         />
       ))}
-    </PopoverMenu>
+    </IconMenu>
   )
 }

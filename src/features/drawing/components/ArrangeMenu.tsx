@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import { Divider } from '@/components/Divider'
 import { IconButton } from '@/components/IconButton'
+import { IconMenu } from '@/components/IconMenu'
 import { MenuItem } from '@/components/MenuItem'
-import { PopoverMenu } from '@/components/PopoverMenu'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
-import { getPageList } from '@/features/pages/stores/pageList'
+import { usePageList } from '@/features/pages/hooks/usePageList'
 import { getSelectionActions } from '../stores/selectionActions'
 
 const MENU_WIDTH = 300
@@ -26,14 +25,10 @@ export function ArrangeMenu({ pageId }: { pageId: number }): ReactElement {
   const { t } = useTranslation()
   const session = useNoteSession()
   const actions = getSelectionActions(session)
-  const pages = useStore(getPageList(session).store, (state) => state.pages)
+  const pages = usePageList((state) => state.pages)
   const label = t('drawing.selection.arrange')
   return (
-    <PopoverMenu
-      label={label}
-      width={MENU_WIDTH}
-      renderAnchor={(openMenu) => <IconButton icon="move" label={label} onPress={openMenu} />}
-    >
+    <IconMenu icon="move" label={label} width={MENU_WIDTH}>
       <View style={styles.steps}>
         {MOVE_DIRECTIONS.map(({ name, x, y }) => (
           <IconButton
@@ -68,7 +63,7 @@ export function ArrangeMenu({ pageId }: { pageId: number }): ReactElement {
         isDisabled={pages.at(-1)?.id === pageId}
         onPress={() => actions.moveSelectionToPage(1)}
       />
-    </PopoverMenu>
+    </IconMenu>
   )
 }
 

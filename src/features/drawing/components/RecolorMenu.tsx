@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { IconButton } from '@/components/IconButton'
-import { PopoverMenu } from '@/components/PopoverMenu'
+import { IconMenu } from '@/components/IconMenu'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { Stroke } from '@/ink/model/pageItems'
 import type { InkTool } from '@/types/entities'
@@ -36,12 +35,8 @@ export function RecolorMenu({ strokes }: { strokes: readonly Stroke[] }): ReactE
   }
 
   return (
-    <PopoverMenu
-      label={label}
-      width={SWATCH_MENU_WIDTH}
-      renderAnchor={(openMenu) => <IconButton icon="palette" label={label} onPress={openMenu} />}
-    >
+    <IconMenu icon="palette" label={label} width={SWATCH_MENU_WIDTH}>
       {(closeMenu) => INK_TOOLS.map((tool) => renderPicker(tool, closeMenu))}
-    </PopoverMenu>
+    </IconMenu>
   )
 }

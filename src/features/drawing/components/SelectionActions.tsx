@@ -7,7 +7,7 @@ import { Divider } from '@/components/Divider'
 import { FloatingCard } from '@/components/FloatingCard'
 import { IconButton } from '@/components/IconButton'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
-import { getPageList } from '@/features/pages/stores/pageList'
+import { usePageList } from '@/features/pages/hooks/usePageList'
 import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import { getPageLayout, type PageFrame } from '@/ink/layout/pageLayout'
 import type { ViewportLimits, ViewportTransform } from '@/ink/layout/viewportGeometry'
@@ -30,7 +30,7 @@ interface SelectionActionsProps {
 /** A bar that follows the selection. It must be a child of the canvas. */
 export function SelectionActions({ sharedViewport }: SelectionActionsProps): ReactElement | null {
   const session = useNoteSession()
-  const pages = useStore(getPageList(session).store, (state) => state.pages)
+  const pages = usePageList((state) => state.pages)
   const selection = useStore(getToolController(session).overlay, (overlay) =>
     overlay.selectionTransform ? null : overlay.selection
   )

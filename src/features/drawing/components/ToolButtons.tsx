@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
 import { IconButton } from '@/components/IconButton'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import type { ToolName } from '@/ink/tools/Tool'
+import { useActiveTool } from '../hooks/useActiveTool'
 import { getToolController } from '../stores/toolController'
 import { TOOL_ICONS } from '../utils/toolIcons'
 
@@ -11,7 +11,7 @@ import { TOOL_ICONS } from '../utils/toolIcons'
 export function ToolButtons({ tools }: { tools: readonly ToolName[] }): ReactElement {
   const { t } = useTranslation()
   const controller = getToolController(useNoteSession())
-  const activeTool = useStore(controller.store, (state) => state.activeTool)
+  const activeTool = useActiveTool()
   return (
     <>
       {tools.map((tool) => (

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
 import { Icon } from '@/components/Icon'
+import { iconButtonStyles } from '@/components/IconButton'
 import { MenuItem } from '@/components/MenuItem'
 import { PopoverMenu } from '@/components/PopoverMenu'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { useSetting } from '@/features/settings/hooks/useSetting'
-import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
+import { useActiveTool } from '../hooks/useActiveTool'
 import { getSelectionActions } from '../stores/selectionActions'
-import { getToolController } from '../stores/toolController'
 import { EraserPanel } from './EraserPanel'
 import { InkStylePanel } from './InkStylePanel'
 import { Swatch } from './Swatch'
@@ -21,7 +21,7 @@ import { SWATCH_MENU_WIDTH } from './SwatchGroup'
 export function ToolStyleButton(): ReactElement {
   const { t } = useTranslation()
   const session = useNoteSession()
-  const tool = useStore(getToolController(session).store, (state) => state.activeTool)
+  const tool = useActiveTool()
   const inkTool = tool === 'pen' || tool === 'highlighter' ? tool : null
   const color = useSetting((settings) => inkTool && settings[`${inkTool}Style`].color)
   const label = t(inkTool ? 'drawing.colorAndWidth' : 'drawing.toolOptions')
@@ -30,7 +30,7 @@ export function ToolStyleButton(): ReactElement {
       label={label}
       width={SWATCH_MENU_WIDTH}
       renderAnchor={(openMenu) => (
-        <Touchable aria-label={label} style={styles.button} onPress={openMenu}>
+        <Touchable aria-label={label} style={iconButtonStyles.button} onPress={openMenu}>
           {color ? <Swatch color={color} diameter={24} /> : <Icon name="sliders-horizontal" />}
         </Touchable>
       )}
@@ -54,12 +54,5 @@ export function ToolStyleButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
   hint: { padding: spacing.md },
 })

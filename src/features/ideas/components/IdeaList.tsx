@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
+import { ErrorState } from '@/components/ErrorState'
 import { Skeleton } from '@/components/Skeleton'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { useRecordings } from '@/features/recordings/api/listRecordings'
@@ -21,11 +22,7 @@ export function IdeaList(): ReactElement {
   const recordingIds = useRecordings(session.noteId).data?.map(({ id }) => id) ?? []
 
   if (isError) {
-    return (
-      <EmptyState icon="triangle-alert" title={t('recording.errors.loadIdeas')}>
-        <Button variant="tinted" label={t('common.retry')} onPress={() => refetch()} />
-      </EmptyState>
-    )
+    return <ErrorState title={t('recording.errors.loadIdeas')} onRetry={refetch} />
   }
   if (!ideas) {
     return (

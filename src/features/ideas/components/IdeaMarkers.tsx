@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { PageAnchor } from '@/features/canvas/components/PageAnchor'
 import { useVisiblePageIds } from '@/features/canvas/hooks/useVisiblePageIds'
 import { getViewport } from '@/features/canvas/stores/viewport'
-import { getToolController } from '@/features/drawing/stores/toolController'
+import { useActiveTool } from '@/features/drawing/hooks/useActiveTool'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { usePlayerState } from '@/features/playback/hooks/usePlayerState'
 import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
@@ -34,10 +34,7 @@ export function IdeaMarkers(): ReactElement | null {
     roundZoomDown(state.zoomPercent / 100)
   )
   const isReplayEnabled = usePlayerState((state) => state.isReplayEnabled)
-  const isSeeking = useStore(
-    getToolController(session).store,
-    (state) => state.activeTool === 'seek'
-  )
+  const isSeeking = useActiveTool() === 'seek'
   const isRecorderOpen = useRecorderState(({ status }) => status !== 'idle')
   // In Replay they would point at ink that has not been written yet.
   if (!ideas || isReplayEnabled) return null

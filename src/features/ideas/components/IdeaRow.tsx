@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
-import { useNoteSession } from '@/features/notes/session/useNoteSession'
-import { getPageList } from '@/features/pages/stores/pageList'
+import { usePageList } from '@/features/pages/hooks/usePageList'
+import { findPageIndex } from '@/features/pages/stores/pageList'
 import { radii, spacing } from '@/theme/tokens'
 import { formatDuration } from '@/utils/formatDuration'
 import type { Idea } from '../types'
@@ -14,9 +13,7 @@ import { IdeaHandwriting } from './IdeaHandwriting'
 
 export function IdeaRow({ idea, onPress }: { idea: Idea; onPress: () => void }): ReactElement {
   const { t } = useTranslation()
-  const pageIndex = useStore(getPageList(useNoteSession()).store, ({ pages }) =>
-    pages.findIndex(({ id }) => id === idea.pageId)
-  )
+  const pageIndex = usePageList(({ pages }) => findPageIndex(pages, idea.pageId))
   return (
     <Touchable
       aria-label={describeIdea(idea, t)}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/IconButton'
+import { IconMenu } from '@/components/IconMenu'
 import { MenuItem } from '@/components/MenuItem'
-import { PopoverMenu } from '@/components/PopoverMenu'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { formatDuration } from '@/utils/formatDuration'
 import { getLabelEditor } from '../stores/labelEditor'
@@ -25,12 +25,7 @@ export function LabelButton({ idea }: { idea: Idea }): ReactElement {
   }
   const menuLabel = t('recording.labels.options', { time })
   return (
-    <PopoverMenu
-      label={menuLabel}
-      renderAnchor={(openMenu) => (
-        <IconButton icon="ellipsis" color="textSecondary" label={menuLabel} onPress={openMenu} />
-      )}
-    >
+    <IconMenu icon="ellipsis" color="textSecondary" label={menuLabel}>
       <MenuItem icon="pencil" label={t('recording.labels.edit')} onPress={() => editLabel(idea)} />
       <MenuItem
         icon="trash-2"
@@ -38,6 +33,6 @@ export function LabelButton({ idea }: { idea: Idea }): ReactElement {
         isDestructive
         onPress={() => removeLabel(idea)}
       />
-    </PopoverMenu>
+    </IconMenu>
   )
 }

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { getRecorder } from '@/features/recordings/stores/recorder'
+import { useRecorderState } from '@/features/recordings/hooks/useRecorderState'
 import type { Recording } from '@/features/recordings/types'
 import { isRecordingClosed } from '@/features/recordings/utils/isRecordingClosed'
 import { useRuntime } from '@/runtime/useRuntime'
@@ -31,7 +31,7 @@ export function RecordingTranscript({
   const runtime = useRuntime()
   const statusQuery = useTranscriptStatus(recording.id)
   const tracker = useWordTracker(recording.id)
-  const openRecordingId = useStore(getRecorder(runtime).store, (state) => state.openRecording?.id)
+  const openRecordingId = useRecorderState((state) => state.openRecording?.id)
   const isOtherJobActive = useStore(
     getTranscriptionQueue(runtime).store,
     ({ activeRecordingId }) => activeRecordingId !== null && activeRecordingId !== recording.id

@@ -9,8 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
-import { getPlayer } from '@/features/playback/stores/player'
-import { useRuntime } from '@/runtime/useRuntime'
+import { usePlayerState } from '@/features/playback/hooks/usePlayerState'
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
 import { useAutoScroll } from '../hooks/useAutoScroll'
 import { useSegmentWindow } from '../hooks/useSegmentWindow'
@@ -39,7 +38,7 @@ export function SegmentList(props: SegmentListProps): ReactElement {
   const [anchorSegmentIndex, setAnchorSegmentIndex] = useState(
     () => tracker.store.getState().segmentIndex ?? 0
   )
-  const isPlaying = useStore(getPlayer(useRuntime()).store, (state) => state.isPlaying)
+  const isPlaying = usePlayerState((state) => state.isPlaying)
   const canFollow = useStore(
     tracker.store,
     (state) => !state.isFollowing && state.segmentIndex !== null

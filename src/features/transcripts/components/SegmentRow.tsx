@@ -44,7 +44,7 @@ const WordText = memo(function WordText({
         isCurrent && styles.currentWord,
       ]}
       onPress={(event) => {
-        if (isPressAllowed?.(event) ?? true) onPress(segment, word)
+        if (isPressAllowed(event)) onPress(segment, word)
       }}
     >
       {word.text}

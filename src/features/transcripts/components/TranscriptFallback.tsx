@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button } from '@/components/Button'
-import { EmptyState } from '@/components/EmptyState'
+import { ErrorState } from '@/components/ErrorState'
 import { Skeleton } from '@/components/Skeleton'
 import { spacing } from '@/theme/tokens'
 
@@ -16,11 +15,7 @@ interface TranscriptFallbackProps {
 export function TranscriptFallback({ query }: TranscriptFallbackProps): ReactElement {
   const { t } = useTranslation()
   if (query.isError) {
-    return (
-      <EmptyState icon="circle-alert" title={t('transcript.loadFailed')}>
-        <Button variant="tinted" label={t('common.retry')} onPress={() => query.refetch()} />
-      </EmptyState>
-    )
+    return <ErrorState title={t('transcript.loadFailed')} onRetry={query.refetch} />
   }
   return (
     <View aria-busy style={styles.lines}>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
 import { DRAG_DELAY_MS } from '@/components/DraggableList'
-import { IconButton } from '@/components/IconButton'
-import { PopoverMenu } from '@/components/PopoverMenu'
+import { IconMenu } from '@/components/IconMenu'
 import { PressGuardContext } from '@/components/PressGuardContext'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
@@ -53,7 +52,7 @@ export const PageRow = memo(function PageRow({
           onSelected?.()
         }}
         onLongPress={(event) => {
-          if (isPressAllowed?.(event, DRAG_DELAY_MS)) startDrag()
+          if (isPressAllowed(event, DRAG_DELAY_MS)) startDrag()
         }}
       >
         <View style={styles.thumbnail}>
@@ -68,20 +67,9 @@ export const PageRow = memo(function PageRow({
         >
           {index + 1}
         </Typography>
-        <PopoverMenu
-          label={menuLabel}
-          width={280}
-          renderAnchor={(openMenu) => (
-            <IconButton
-              icon="ellipsis"
-              color="textSecondary"
-              label={menuLabel}
-              onPress={openMenu}
-            />
-          )}
-        >
+        <IconMenu icon="ellipsis" color="textSecondary" label={menuLabel} width={280}>
           <PageMenuItems page={page} index={index} />
-        </PopoverMenu>
+        </IconMenu>
       </View>
     </View>
   )

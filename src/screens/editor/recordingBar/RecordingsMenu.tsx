@@ -2,8 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { Divider } from '@/components/Divider'
-import { IconButton } from '@/components/IconButton'
-import { PopoverMenu } from '@/components/PopoverMenu'
+import { IconMenu } from '@/components/IconMenu'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { usePlayerState } from '@/features/playback/hooks/usePlayerState'
 import { getPlayer } from '@/features/playback/stores/player'
@@ -30,13 +29,7 @@ export function RecordingsMenu({ foldedControls }: { foldedControls: ReactNode }
 
   return (
     <>
-      <PopoverMenu
-        label={t('recording.list.title')}
-        width={MENU_WIDTH}
-        renderAnchor={(openMenu) => (
-          <IconButton icon="list-music" label={t('recording.list.title')} onPress={openMenu} />
-        )}
-      >
+      <IconMenu icon="list-music" label={t('recording.list.title')} width={MENU_WIDTH}>
         {(closeMenu) => (
           <>
             {foldedControls}
@@ -60,7 +53,7 @@ export function RecordingsMenu({ foldedControls }: { foldedControls: ReactNode }
             ))}
           </>
         )}
-      </PopoverMenu>
+      </IconMenu>
       {deletion && (
         <ConfirmDialog
           isDestructive

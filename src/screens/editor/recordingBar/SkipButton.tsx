@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Icon } from '@/components/Icon'
+import { iconButtonStyles } from '@/components/IconButton'
 import { Touchable } from '@/components/Touchable'
 import { Typography } from '@/components/Typography'
 import { getPlayer, SKIP_SECONDS } from '@/features/playback/stores/player'
 import { useRuntime } from '@/runtime/useRuntime'
-import { MIN_TOUCH_TARGET, radii } from '@/theme/tokens'
 
 export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
   const { t } = useTranslation()
@@ -15,7 +15,7 @@ export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
   return (
     <Touchable
       aria-label={t(labelKey, { seconds: SKIP_SECONDS })}
-      style={styles.button}
+      style={iconButtonStyles.button}
       onPress={() => player.skipAudio(direction)}
     >
       <Icon name={direction > 0 ? 'rotate-cw' : 'rotate-ccw'} size={24} />
@@ -27,12 +27,5 @@ export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
   seconds: { position: 'absolute', top: 17, fontSize: 8, lineHeight: 12 },
 })

@@ -37,7 +37,7 @@ export function useScrubGesture({ trackRef, isEnabled, onScrub }: ScrubGestureOp
     responderProps: {
       onStartShouldSetResponderCapture(event) {
         const { pageX, pageY } = event.nativeEvent
-        startPageX.current = isEnabled && (isPressAllowed?.(event) ?? true) ? pageX : null
+        startPageX.current = isEnabled && isPressAllowed(event) ? pageX : null
         // Touches in a cluster's menu also arrive here, since it is a descendant in the React tree.
         trackRef.current?.measure((_x, _y, _width, height, _trackPageX, trackPageY) => {
           const distanceFromBottom = trackPageY + height - pageY

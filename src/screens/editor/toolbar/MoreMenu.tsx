@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Divider } from '@/components/Divider'
-import { IconButton } from '@/components/IconButton'
+import { IconMenu } from '@/components/IconMenu'
 import { MenuItem } from '@/components/MenuItem'
-import { PopoverMenu } from '@/components/PopoverMenu'
 import { SwitchRow } from '@/components/SwitchRow'
 import { useBackup } from '@/features/backups/hooks/useBackup'
 import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
@@ -42,13 +41,7 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
 
   return (
     <>
-      <PopoverMenu
-        label={t('common.more')}
-        width={MENU_WIDTH}
-        renderAnchor={(openMenu) => (
-          <IconButton icon="ellipsis" label={t('common.more')} onPress={openMenu} />
-        )}
-      >
+      <IconMenu icon="ellipsis" label={t('common.more')} width={MENU_WIDTH}>
         {foldedActions.map((action) => (
           <MenuItem key={action.label} {...action} />
         ))}
@@ -91,7 +84,7 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
           onPress={() => exportPdf(session, runOperation)}
         />
         <MenuItem icon="archive" label={t('backup.backUpNote')} onPress={startBackup} />
-      </PopoverMenu>
+      </IconMenu>
       {isRenaming && <RenameNoteDialog note={note} onClose={() => setIsRenaming(false)} />}
       {backupDialog}
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import type { IconName } from '@/components/Icon'
+import { useActiveTool } from '@/features/drawing/hooks/useActiveTool'
 import { getToolController } from '@/features/drawing/stores/toolController'
 import { TOOL_ICONS } from '@/features/drawing/utils/toolIcons'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
@@ -30,7 +31,7 @@ export function useToolbarActions(
   const canUndo = useStore(history.store, (state) => state.canUndo)
   const canRedo = useStore(history.store, (state) => state.canRedo)
   const toolController = getToolController(session)
-  const activeTool = useStore(toolController.store, (state) => state.activeTool)
+  const activeTool = useActiveTool()
 
   function createToolAction(tool: 'lasso' | 'seek'): ToolbarAction {
     return {
