@@ -67,7 +67,7 @@ export function Sidebar({ width, onOpenSettings, ...listProps }: SidebarProps): 
         )}
       </View>
       <Divider />
-      <ListRow icon="settings" title={t('library.settings')} onPress={onOpenSettings} />
+      <ListRow icon="settings" title={t('settings.title')} onPress={onOpenSettings} />
     </View>
   )
 }

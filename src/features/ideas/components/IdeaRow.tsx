@@ -25,7 +25,7 @@ export function IdeaRow({ idea, onPress }: { idea: Idea; onPress: () => void }):
         <Typography variant="captionStrong" color="actionText" isTabular>
           {formatDuration(idea.audioOffsetMs)}
         </Typography>
-        {` · ${t('recording.ideas.page', { number: pageIndex + 1 })}`}
+        {` · ${t('common.pageNumber', { number: pageIndex + 1 })}`}
       </Typography>
       {idea.label !== null && <Typography variant="label">{idea.label}</Typography>}
       {idea.ideaIndex !== null && <IdeaHandwriting idea={idea} />}

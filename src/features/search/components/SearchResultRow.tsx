@@ -31,8 +31,8 @@ function listDetails(
 ): string[] {
   if (source === 'title') return [note.notebookTitle, formatDate(note.modifiedAt)]
   const details = [t(`search.sources.${source}`)]
-  if (page) details.push(t('search.page', { number: page.number }))
-  if (recordingNumber) details.push(t('search.recording', { number: recordingNumber }))
+  if (page) details.push(t('common.pageNumber', { number: page.number }))
+  if (recordingNumber) details.push(t('recording.list.name', { number: recordingNumber }))
   return details
 }
 

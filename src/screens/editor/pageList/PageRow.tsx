@@ -43,7 +43,7 @@ export const PageRow = memo(function PageRow({
     <View style={[styles.row, { height: getRowHeight(page, panelWidth) }]}>
       <Touchable
         testID="page-thumbnail"
-        aria-label={t('editor.pages.page', { number: index + 1 })}
+        aria-label={t('common.pageNumber', { number: index + 1 })}
         isSelected={isCurrent}
         delayLongPress={DRAG_DELAY_MS}
         style={[styles.button, isCurrent && styles.currentButton]}

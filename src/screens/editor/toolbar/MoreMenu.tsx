@@ -60,7 +60,7 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
         />
         <SwitchRow
           icon="pointer"
-          label={t('editor.fingerDrawing')}
+          label={t('settings.fingerDrawing')}
           value={hasFingerDrawing}
           onValueChange={(fingerDrawingOverride) =>
             getSettings(runtime).updateSettings({ fingerDrawingOverride })
