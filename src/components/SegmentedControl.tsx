@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radii.row,
