@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { getNoteLayout, useNoteLayout } from '@/features/notes/session/noteLayout'
 import { useNoteSession } from '@/features/notes/session/useNoteSession'
 import { useRecordings } from '@/features/recordings/api/listRecordings'
+import { isRecordingClosed } from '@/features/recordings/utils/isRecordingClosed'
 import { useSetting } from '@/features/settings/hooks/useSetting'
 import {
   getPanelLayout,
@@ -43,14 +44,15 @@ function usePanelPreference(name: PanelName, isExpandedByDefault: boolean): Pane
 export function usePanels(editorWidth: number): Panels {
   const session = useNoteSession()
   const { updateLayout } = getNoteLayout(session)
-  const hasRecording = Boolean(useRecordings(session.noteId).data?.length)
+  // Expanding when capture starts would rescale the page under the pen, for a panel with no text yet.
+  const hasClosedRecording = useRecordings(session.noteId).data?.some(isRecordingClosed) ?? false
   const isLeftHanded = useSetting((settings) => settings.isLeftHanded)
   const leftPanelName = isLeftHanded ? 'transcript' : 'pageList'
   const rightPanelName = isLeftHanded ? 'pageList' : 'transcript'
   const [activePanel, setActivePanel] = useState<PanelName | null>(null)
   const preferences = {
     pageList: usePanelPreference('pageList', true),
-    transcript: usePanelPreference('transcript', hasRecording),
+    transcript: usePanelPreference('transcript', hasClosedRecording),
   }
   const placements = getPanelLayout(editorWidth, preferences, activePanel)
 
