@@ -1,6 +1,8 @@
 import { PDFDocument } from '@cantoo/pdf-lib'
 import { describe, expect, it, vi } from 'vitest'
 import { createStatement } from '@/database/statements'
+import { getNote } from '@/features/notes/api/getNote'
+import { renameNote } from '@/features/notes/api/renameNote'
 import { listPages } from '@/features/pages/api/listPages'
 import { addPage } from '@/features/pages/commands/editPageList'
 import { getPageList } from '@/features/pages/stores/pageList'
@@ -50,6 +52,16 @@ describe('importDocument', () => {
       ['pdf', 842, 595],
       ['pdf', 200, 300],
     ])
+  })
+
+  it.each([
+    ['', 'Slides'],
+    ['Budget', 'Budget'],
+  ])('leaves a note titled "%s" with the title "%s"', async (title, expectedTitle) => {
+    const { runtime, session } = await createTestSession()
+    await renameNote(runtime, session.noteId, title)
+    await importPdfBytes(session, await createSlideDeck(1))
+    expect(await getNote(runtime, session.noteId)).toMatchObject({ title: expectedTitle })
   })
 
   it('opens one picker for a double tap', async () => {

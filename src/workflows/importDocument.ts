@@ -4,9 +4,16 @@ import {
   MAX_IMPORT_PAGE_COUNT,
 } from '@/features/documents/api/readPdfPageSizes'
 import { getLock } from '@/features/lock/stores/lock'
+import { getNote } from '@/features/notes/api/getNote'
+import { renameNote } from '@/features/notes/api/renameNote'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import type { OperationRunner } from '@/utils/OperationRunner'
 import { runExclusivePicker } from './runExclusivePicker'
+
+async function setDefaultTitle({ runtime, noteId }: NoteSession, fileName: string): Promise<void> {
+  const { title } = await getNote(runtime, noteId)
+  if (title === '') await renameNote(runtime, noteId, fileName.replace(/\.pdf$/i, ''))
+}
 
 async function pickAndImportDocument(
   session: NoteSession,
@@ -30,6 +37,8 @@ async function pickAndImportDocument(
       await runOperation(i18n.t('editor.import.progress'), (options) =>
         importPdf(session, file.path, options)
       )
+      // The pages are saved, so a failure here is not reported as a failed import.
+      await setDefaultTitle(session, file.fileName).catch(notices.reportError)
     } finally {
       await services.fileStore.deletePath(file.path)
     }

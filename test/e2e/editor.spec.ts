@@ -61,7 +61,7 @@ test('a 10-page PDF imports without a grid, saves ink on page 3 and exports with
   await app.getButton('More').click()
   await page.getByRole('switch', { name: 'Writing margin' }).click()
   const { fileName, bytes } = await app.captureDownload(() => app.getButton('Export PDF').click())
-  expect(fileName).toBe('Untitled note.pdf')
+  expect(fileName).toBe('slides.pdf')
   expect((await readPdfPages(bytes))[2]).toMatchObject({ text: 'Slide 3', size: [1008, 405] })
 })
 

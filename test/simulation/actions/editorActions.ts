@@ -157,7 +157,11 @@ export const EDITOR_ACTIONS: ActionTable = {
     run(context) {
       const { app, editor } = context
       const runOperation = (title, operation) => {
-        const runImport = () => createOperationRunner()(title, operation)
+        async function runImport() {
+          await createOperationRunner()(title, operation)
+          // An untitled note then takes the name of the file.
+          context.model.allowValue(`title ${editor.session.noteId}`, 'Slides')
+        }
         // The progress dialog belongs to the Editor, so it blocks the user only while that is open.
         if (app.editor !== editor) return runImport()
         return app.blockUserDuring(
