@@ -3,7 +3,6 @@ import type { InkDocumentStroke, InkSample } from '../../test/fixtures/InkDocume
 import { generateHandwriting } from '../../test/fixtures/generateHandwriting'
 import talkWords from './talk/words.json'
 
-const HIGHLIGHTER_YELLOW = '#FFE566'
 const LEFT_MARGIN = 80
 const HIGHLIGHT_SAMPLE_COUNT = 20
 
@@ -44,7 +43,7 @@ function createHighlight(strokes: InkDocumentStroke[], y: number): InkDocumentSt
   const points = Array.from({ length: HIGHLIGHT_SAMPLE_COUNT + 1 }, (_, index): InkSample => {
     return [startX + ((endX - startX) * index) / HIGHLIGHT_SAMPLE_COUNT, y, 0.5, index]
   })
-  return { tool: 'highlighter', color: HIGHLIGHTER_YELLOW, width: 22, points }
+  return { tool: 'highlighter', color: TOOL_COLORS.highlighter.yellow, width: 22, points }
 }
 
 /** Spreads the samples of `strokes` evenly over the interval. */

@@ -8,6 +8,9 @@ export type RecordingState = 'recording' | 'paused' | 'finished' | 'failed'
 
 export type TranscriptState = 'pending' | 'running' | 'done' | 'failed' | 'unavailable'
 
+/** Why a recording ended early. `terminated`: the app's process ended during capture. */
+export type RecordingFailureReason = 'interrupted' | 'terminated' | 'storageFull' | 'writeFailed'
+
 export interface Note {
   id: number
   notebookId: number

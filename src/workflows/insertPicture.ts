@@ -6,9 +6,9 @@ import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { getPageList } from '@/features/pages/stores/pageList'
 import { getBoxBounds } from '@/ink/geometry/orientedBox'
+import { convertToPagePoint, getFrameBounds, getPageFrame } from '@/ink/layout/pageFrames'
 import type { PageFrame } from '@/ink/layout/pageLayout'
 import { convertToDocumentPoint } from '@/ink/layout/viewportGeometry'
-import { convertToPagePoint, getPageFrame } from '@/ink/tools/pageFrames'
 import type { FilePath } from '@/services/FileStore'
 import type { Bounds } from '@/types/geometry'
 import { runExclusivePicker } from './runExclusivePicker'
@@ -28,7 +28,7 @@ function getVisibleArea(session: NoteSession, frame: PageFrame): Bounds {
   const maxY = Math.min(frame.height, bottomRight.y)
   return Math.min(maxX - minX, maxY - minY) * transform.zoom >= MIN_VISIBLE_SIZE
     ? { minX, minY, maxX, maxY }
-    : { minX: 0, minY: 0, maxX: frame.width, maxY: frame.height }
+    : getFrameBounds(frame)
 }
 
 async function insertPickedFile(

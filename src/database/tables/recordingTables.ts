@@ -1,8 +1,5 @@
 import type { Generated } from 'kysely'
-import type { RecordingState, TranscriptState } from '@/types/entities'
-
-/** Why a recording ended early. `terminated`: the app's process ended during capture. */
-export type RecordingFailureReason = 'interrupted' | 'terminated' | 'storageFull' | 'writeFailed'
+import type { RecordingFailureReason, RecordingState, TranscriptState } from '@/types/entities'
 
 export interface RecordingTables {
   recordings: {

@@ -1,6 +1,5 @@
-import type { RecordingFailureReason } from '@/database/tables/recordingTables'
 import type { FilePath } from '@/services/FileStore'
-import type { RecordingState, TranscriptState } from '@/types/entities'
+import type { RecordingFailureReason, RecordingState, TranscriptState } from '@/types/entities'
 
 /** The ids and the file of a recording. */
 export interface RecordingFile {
@@ -21,7 +20,6 @@ export interface Recording extends RecordingFile, RecordingOutcome {
   durationMs: number
   language: string
   transcriptState: TranscriptState
-  transcriptFailureReason: string | null
 }
 
 export type EndCause =

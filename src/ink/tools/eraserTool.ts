@@ -10,10 +10,10 @@ import {
   type Capsule,
 } from '../geometry/capsule'
 import { removeSpans } from '../geometry/removeSpans'
+import { convertToPagePoint, findFramesInBounds } from '../layout/pageFrames'
 import type { PageFrame } from '../layout/pageLayout'
 import type { Stroke } from '../model/pageItems'
 import { buildStrokeGeometry } from '../model/strokeGeometry'
-import { convertToPagePoint, findFramesInBounds } from './pageFrames'
 import type { Gesture, ToolContext } from './Tool'
 
 /** Exceeds the codec's rounding, so a resting eraser does not cut the same end again. */

@@ -1,10 +1,10 @@
 import type { StylusSample } from '@/services/StylusInputView'
 import { appendStrokePoint, createStrokePoints } from '../codec/strokePoints'
 import { doBoundsIntersect } from '../geometry/bounds'
+import { findNearestFrame, getFrameBounds } from '../layout/pageFrames'
 import { getNextZOrder } from '../model/createPageContent'
 import { NO_ITEMS, type Stroke, type StrokeStyle } from '../model/pageItems'
 import { buildStrokeGeometry } from '../model/strokeGeometry'
-import { findNearestFrame } from './pageFrames'
 import type { Gesture, ToolContext } from './Tool'
 
 /** The fields of a stroke that are fixed at pen-down. */
@@ -43,9 +43,7 @@ export function startPenGesture(
     },
     finishGesture() {
       const geometry = buildStrokeGeometry(points, style)
-      if (
-        doBoundsIntersect(geometry, { minX: 0, minY: 0, maxX: frame.width, maxY: frame.height })
-      ) {
+      if (doBoundsIntersect(geometry, getFrameBounds(frame))) {
         const identity = editor.createStrokeIdentity()
         const zOrder = getNextZOrder(editor.getPage(pageId), identity.id)
         const stroke = { ...identity, ...style, ...stamp, ...geometry, zOrder }

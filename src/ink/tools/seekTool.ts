@@ -1,9 +1,9 @@
 import type { AudioPosition } from '@/types/entities'
 import type { Point } from '@/types/geometry'
+import { convertToPagePoint, findNearestFrame } from '../layout/pageFrames'
 import type { PageItem } from '../model/pageItems'
 import { findItemAtPoint } from './hitTesting'
 import { interceptTap } from './interceptTap'
-import { convertToPagePoint, findNearestFrame } from './pageFrames'
 import type { Gesture, ToolContext } from './Tool'
 
 /** In screen points: half of a touch target. */

@@ -8,8 +8,8 @@ import {
   transformPoint,
   type Transform,
 } from '../geometry/transform'
+import { convertToPagePoint, findNearestFrame, getPageFrame } from '../layout/pageFrames'
 import type { PageFrame } from '../layout/pageLayout'
-import { convertToPagePoint, findNearestFrame, getPageFrame } from './pageFrames'
 import { getSelectionFrame, type Selection } from './selection'
 import type { Gesture, ToolContext } from './Tool'
 

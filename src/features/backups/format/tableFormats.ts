@@ -1,8 +1,8 @@
-import type { RecordingFailureReason } from '@/database/tables/recordingTables'
 import type { Tables } from '@/database/tables/Tables'
 import { MAX_IMPORT_PAGE_COUNT } from '@/features/documents/api/readPdfPageSizes'
 import type { TranscriptFailureReason } from '@/features/transcripts/types'
 import { INK_COLOR_PATTERN, MAX_STROKE_WIDTH } from '@/ink/model/pageItems'
+import type { RecordingFailureReason } from '@/types/entities'
 import {
   createEnumRule,
   createPatternRule,

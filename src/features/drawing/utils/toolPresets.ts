@@ -27,10 +27,10 @@ const HIGHLIGHTER_COLORS = {
 
 export type ColorName = keyof typeof PEN_COLORS
 
-export const TOOL_COLORS: Record<InkTool, Partial<Record<ColorName, string>>> = {
+export const TOOL_COLORS = {
   pen: PEN_COLORS,
   highlighter: HIGHLIGHTER_COLORS,
-}
+} satisfies Record<InkTool, Partial<Record<ColorName, string>>>
 
 export const TOOL_WIDTHS: Record<InkTool | 'eraser', readonly number[]> = {
   pen: [0.75, 1.25, 2, 3, 4.5, 7],

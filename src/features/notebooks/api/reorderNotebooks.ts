@@ -1,4 +1,5 @@
 import type { Runtime } from '@/runtime/Runtime'
+import { moveItem } from '@/utils/moveItem'
 import { NOTEBOOKS_QUERY_KEY, type Notebook } from './listNotebooks'
 
 /** Shows the new order at once, so that a dragged row stays where it was dropped. */
@@ -8,8 +9,7 @@ export async function reorderNotebooks(
   fromIndex: number,
   toIndex: number
 ): Promise<void> {
-  const reorderedNotebooks = [...notebooks]
-  reorderedNotebooks.splice(toIndex, 0, ...reorderedNotebooks.splice(fromIndex, 1))
+  const reorderedNotebooks = moveItem(notebooks, fromIndex, toIndex)
   queryClient.setQueryData(NOTEBOOKS_QUERY_KEY, reorderedNotebooks)
   try {
     // A new notebook's sort_order is its id, which exceeds every index.

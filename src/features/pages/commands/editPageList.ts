@@ -1,8 +1,10 @@
 import { DEFAULT_PAGE_SIZE } from '@/features/notes/api/createNote'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import type { Command } from '@/history/createHistory'
+import { getWritableWidth } from '@/ink/layout/pageLayout'
 import type { Page, PageBackground } from '@/types/entities'
 import type { Size } from '@/types/geometry'
+import { moveItem } from '@/utils/moveItem'
 import { buildPageMove } from '../api/pageStatements'
 import { findPageIndex, getPageList } from '../stores/pageList'
 import { splicePages } from './splicePages'
@@ -22,8 +24,9 @@ export function addPage(
 ): void {
   const { pages } = getPageList(session).store.getState()
   const previousIndex = findPageIndex(pages, previousPageId)
-  const { width, marginWidth, height } = pages[previousIndex]
-  const page = createPaperPage(session, background, { width: width + marginWidth, height })
+  const previousPage = pages[previousIndex]
+  const size = { width: getWritableWidth(previousPage), height: previousPage.height }
+  const page = createPaperPage(session, background, size)
   splicePages(session, { index: previousIndex + 1, removedPages: [], insertedPages: [page] })
 }
 
@@ -41,9 +44,7 @@ export function movePage(session: NoteSession, fromIndex: number, toIndex: numbe
 
   function applyMove(sourceIndex: number, targetIndex: number): void {
     session.saveEdit([buildPageMove(session.noteId, sourceIndex, targetIndex)], ['search'])
-    const pages = [...store.getState().pages]
-    pages.splice(targetIndex, 0, ...pages.splice(sourceIndex, 1))
-    store.setState({ pages })
+    store.setState(({ pages }) => ({ pages: moveItem(pages, sourceIndex, targetIndex) }))
   }
 
   session.history.executeCommand({

@@ -5,14 +5,3 @@ import { getPlayer } from '../stores/player'
 export function resumePlayback(session: NoteSession): Promise<void> {
   return getListenPrompt(session).requestPlayback(getPlayer(session.runtime).playSelection)
 }
-
-/** Turning Replay on also starts playback, since the page would otherwise only go blank. */
-export async function toggleReplay(session: NoteSession): Promise<void> {
-  const player = getPlayer(session.runtime)
-  const { isReplayEnabled, isPlaying } = player.store.getState()
-  if (isReplayEnabled || isPlaying) return player.setReplayEnabled(!isReplayEnabled)
-  await getListenPrompt(session).requestPlayback(() => {
-    player.setReplayEnabled(true)
-    return player.playSelection()
-  })
-}

@@ -5,7 +5,7 @@ import { getPageList } from '@/features/pages/stores/pageList'
 import { listPageChangeEvents } from '@/features/recordings/api/pageChangeEvents'
 import { MIN_PAGE_VISIT_MS } from '@/features/recordings/api/trackPageChanges'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
-import { toggleReplay } from '../api/resumePlayback'
+import { toggleReplay } from '../api/toggleReplay'
 import { WRITING_TIMEOUT_MS } from './autoScroll'
 
 async function createThreePageSession() {

@@ -5,7 +5,7 @@ import { deleteRecording } from '@/workflows/deleteRecording'
 import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { createTestRecording } from '../../../../test/support/createTestRecording'
-import { toggleReplay } from '../api/resumePlayback'
+import { toggleReplay } from '../api/toggleReplay'
 
 async function createRecordedSession() {
   const audio = await createAudioTestSession()

@@ -23,7 +23,6 @@ async function selectRecordings(
       'failure_reason as failureReason',
       'language',
       'transcript_state as transcriptState',
-      'transcript_failure_reason as transcriptFailureReason',
     ])
     .where(column, '=', value)
     .orderBy('recordings.id')

@@ -1,5 +1,5 @@
 import type { Bounds, Point } from '@/types/geometry'
-import { findFrameIndexAtY, type PageFrame, type PageLayout } from '../layout/pageLayout'
+import { findFrameIndexAtY, type PageFrame, type PageLayout } from './pageLayout'
 
 export function findNearestFrame(layout: PageLayout, documentPoint: Point): PageFrame {
   return layout.frames[findFrameIndexAtY(layout, documentPoint.y)]
@@ -17,4 +17,9 @@ export function getPageFrame(layout: PageLayout, pageId: number): PageFrame {
 
 export function convertToPagePoint(documentPoint: Point, frame: PageFrame): Point {
   return { x: documentPoint.x - frame.x, y: documentPoint.y - frame.y }
+}
+
+/** The writable area, in page coordinates. */
+export function getFrameBounds({ width, height }: PageFrame): Bounds {
+  return { minX: 0, minY: 0, maxX: width, maxY: height }
 }

@@ -1,6 +1,6 @@
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { getNoteLayout } from '@/features/notes/session/noteLayout'
-import { findPageIndex, getPageList } from './pageList'
+import { findPageIndex, getPageList } from '../stores/pageList'
 
 /** Scrolling through a deck writes once, after it has stopped. */
 const LAST_PAGE_SAVE_DELAY_MS = 500
