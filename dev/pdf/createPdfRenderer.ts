@@ -64,7 +64,7 @@ export function createPdfRenderer(fileStore: BrowserFileStore): PdfRenderer {
   /** Keeps the latest document open, since consecutive requests nearly always name the same one. */
   function readDocument<Result>(
     path: FilePath,
-    read: (pdf: PDFDocumentProxy) => Promise<Result>
+    readResult: (pdf: PDFDocumentProxy) => Promise<Result>
   ): Promise<Result> {
     return enqueueOperation(async () => {
       if (openDocument?.path !== path) {
@@ -73,7 +73,7 @@ export function createPdfRenderer(fileStore: BrowserFileStore): PdfRenderer {
         const options = { data, worker, useSystemFonts: false, verbosity: VerbosityLevel.ERRORS }
         openDocument = { path, task: getDocument({ ...options, ...RESOURCE_URLS }) }
       }
-      return read(await openDocument.task.promise)
+      return readResult(await openDocument.task.promise)
     })
   }
 

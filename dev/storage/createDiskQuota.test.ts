@@ -6,17 +6,17 @@ import { createDiskQuota } from './createDiskQuota'
 test('a full disk accepts only the bytes that deletions have released', async () => {
   const conditions = createStore(() => ({ isStorageFull: false }))
   const quota = createDiskQuota(conditions)
-  const write = vi.fn()
+  const writeData = vi.fn()
 
   conditions.setState({ isStorageFull: true })
-  await expect(quota.runWrite(0, write)).rejects.toThrow(StorageFullError)
+  await expect(quota.runWrite(0, writeData)).rejects.toThrow(StorageFullError)
   quota.releaseBytes(100)
-  await quota.runWrite(60, write)
-  await expect(quota.runWrite(60, write)).rejects.toThrow(StorageFullError)
+  await quota.runWrite(60, writeData)
+  await expect(quota.runWrite(60, writeData)).rejects.toThrow(StorageFullError)
   conditions.setState({ isStorageFull: false })
-  await quota.runWrite(60, write)
+  await quota.runWrite(60, writeData)
 
-  expect(write).toHaveBeenCalledTimes(2)
+  expect(writeData).toHaveBeenCalledTimes(2)
 })
 
 test("the browser's quota error becomes StorageFullError", async () => {

@@ -4,8 +4,8 @@ import type { DeviceConditions } from '../device/createSimulatedDevice'
 
 /** While `isStorageFull` is set, the only free space is what deletions have released since. */
 export interface DiskQuota {
-  /** Starts `write` synchronously. Rejects with `StorageFullError` if the simulated or real disk is full. */
-  runWrite(byteCount: number, write: () => Promise<void> | void): Promise<void>
+  /** Starts `writeData` synchronously. Rejects with `StorageFullError` if the simulated or real disk is full. */
+  runWrite(byteCount: number, writeData: () => Promise<void> | void): Promise<void>
   releaseBytes(byteCount: number): void
   getFreeByteCount(): Promise<number>
 }
@@ -18,13 +18,13 @@ export function createDiskQuota(conditions: StoreApi<DeviceConditions>): DiskQuo
   })
 
   return {
-    async runWrite(byteCount, write) {
+    async runWrite(byteCount, writeData) {
       if (byteCount >= freeByteCount) {
         throw new StorageFullError(`byteCount ${byteCount} exhausts freeByteCount ${freeByteCount}`)
       }
       freeByteCount -= byteCount
       try {
-        await write()
+        await writeData()
       } catch (error) {
         const isQuotaError = error instanceof Error && error.name === 'QuotaExceededError'
         throw isQuotaError ? new StorageFullError(error.message) : error

@@ -22,9 +22,9 @@ export function createImageStore(fileStore: BrowserFileStore): ImageStore {
       ),
     async getImageUri(path) {
       const file = await fileStore.getFile(path)
-      const cached = objectUrls.get(path)
-      if (cached?.lastModified === file.lastModified) return cached.url
-      if (cached) URL.revokeObjectURL(cached.url)
+      const cachedEntry = objectUrls.get(path)
+      if (cachedEntry?.lastModified === file.lastModified) return cachedEntry.url
+      if (cachedEntry) URL.revokeObjectURL(cachedEntry.url)
       const url = URL.createObjectURL(file)
       objectUrls.set(path, { url, lastModified: file.lastModified })
       return url

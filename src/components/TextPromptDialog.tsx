@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeFailure } from '@/i18n/describeFailure'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { Button } from './Button'
 import { Dialog } from './Dialog'
 import { TextField } from './TextField'
@@ -36,7 +36,7 @@ export function TextPromptDialog({
   const [value, setValue] = useState(initialValue)
   const [errorMessage, setErrorMessage] = useState<string>()
   const [isSubmitting, setIsSubmitting] = useState(false)
-  const canSubmit = !isSubmitting && (allowsEmptyValue || normalizeTitle(value) !== '')
+  const canSubmit = !isSubmitting && (allowsEmptyValue || normalizeSingleLine(value) !== '')
 
   async function submitValue(): Promise<void> {
     if (!canSubmit) return

@@ -155,7 +155,7 @@ test('a purge that was interrupted completes after a relaunch', async () => {
   expect(await findTraces('secret')).toEqual([])
 })
 
-test('a deleted notebook takes its notes, as the confirmation says, but not a shared file', async () => {
+test('deleting a notebook deletes its notes, as the confirmation says, but not a shared file', async () => {
   const { runtime, services, executeSql, createFullNote, findTraces, runPurge } =
     await createDeletionFixture()
   const keptNote = await createFullNote('kept')
@@ -177,7 +177,7 @@ test('a deleted notebook takes its notes, as the confirmation says, but not a sh
   expect(await services.fileStore.readText(keptNote.filePath)).toBe('filekept')
 })
 
-test('a deleted recording takes its audio, words, labels and exports, and leaves the ink', async () => {
+test('deleting a recording deletes its audio, words, labels and exports, and leaves the ink', async () => {
   const { runtime, services, executeSql, createFullNote, findTraces, runPurge } =
     await createDeletionFixture()
   const { noteId, recordingId, filePath } = await createFullNote('secret', { strokeCount: 1 })

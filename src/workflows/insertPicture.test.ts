@@ -152,7 +152,7 @@ test('a pen tap beside a new picture deselects it without a dot, and the pen the
   expect(ink.getStrokes()).toHaveLength(1)
 })
 
-test('a lasso takes a picture only if it encloses most of it, and the eraser leaves it', async () => {
+test('a lasso selects a picture only if it encloses most of it, and the eraser leaves it', async () => {
   const { ink, session } = await createPictureSession()
   await insertPicture(session)
   ink.dragTool('eraser', [300, 580, 500, 580])

@@ -32,7 +32,7 @@ export async function createAudioTestSession() {
     engine: services.audioEngine,
     unbindAudio,
     advanceTime,
-    async recordFor(durationMs) {
+    async recordAudio(durationMs) {
       await recorder.startRecording(session.noteId)
       await advanceTime(durationMs)
     },

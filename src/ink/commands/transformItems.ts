@@ -28,9 +28,14 @@ function scaleStroke(stroke: Stroke, { scale, translateX, translateY }: Transfor
   const width =
     Math.round(clampNumber(stroke.width * scale, MIN_STROKE_WIDTH, MAX_STROKE_WIDTH) * 1e4) / 1e4
   const style = { tool: stroke.tool, color: stroke.color, width }
-  const scaled = scaleEncodedPoints(stroke.points, scale, { x: translateX, y: translateY })
-  if (scaled)
-    return { ...stroke, ...getPaintedBounds(scaled.polyline, style), width, points: scaled.points }
+  const scaledGeometry = scaleEncodedPoints(stroke.points, scale, { x: translateX, y: translateY })
+  if (scaledGeometry)
+    return {
+      ...stroke,
+      ...getPaintedBounds(scaledGeometry.polyline, style),
+      width,
+      points: scaledGeometry.points,
+    }
 
   const source = decodeStrokePoints(stroke.points)
   if (!source) return stroke

@@ -30,10 +30,10 @@ export function getAxisDistance(capsule: Capsule, x: number, y: number): number 
 }
 
 /** Conservative: false means that they are disjoint. */
-export function canCapsuleReachBounds(capsule: Capsule, bounds: Bounds): boolean {
+export function canCapsuleIntersectBounds(capsule: Capsule, bounds: Bounds): boolean {
   const { minX, minY, maxX, maxY } = bounds
-  const reach = capsule.radius + Math.hypot(maxX - minX, maxY - minY) / 2
-  return getAxisDistance(capsule, (minX + maxX) / 2, (minY + maxY) / 2) <= reach
+  const maxDistance = capsule.radius + Math.hypot(maxX - minX, maxY - minY) / 2
+  return getAxisDistance(capsule, (minX + maxX) / 2, (minY + maxY) / 2) <= maxDistance
 }
 
 /** Returns the t for which `min <= value + t * delta <= max`. */

@@ -16,7 +16,7 @@ test('two samples on either side of a thin line erase it', async () => {
   expect((await readStoredPages())[0].strokes).toEqual([])
 })
 
-test('the eraser spares a stroke whose bounds it enters without touching its ink', async () => {
+test('the eraser ignores a stroke whose bounds it enters without touching its ink', async () => {
   const { ink, session } = await createInkTestSession()
   ink.dragTool('pen', [10, 10, 10, 110, 110, 110])
   ink.dragTool('eraser', [60, 50, 80, 60])

@@ -3,7 +3,7 @@ import { decodeStrokePoints, decodeStrokePolyline } from '../codec/strokeCodec'
 import type { InkEditor } from '../commands/InkEditor'
 import { expandBounds, getPointBounds } from '../geometry/bounds'
 import {
-  canCapsuleReachBounds,
+  canCapsuleIntersectBounds,
   createCapsule,
   findCapsuleSpans,
   getAxisDistance,
@@ -80,7 +80,7 @@ export function startEraserGesture(
     const erasedStrokes: Stroke[] = []
     const pieces: Stroke[] = []
     for (const stroke of page.findStrokes(expandBounds(getPointBounds(path), radius))) {
-      const nearCapsules = capsules.filter((capsule) => canCapsuleReachBounds(capsule, stroke))
+      const nearCapsules = capsules.filter((capsule) => canCapsuleIntersectBounds(capsule, stroke))
       if (nearCapsules.length === 0 || !isItemVisible(stroke)) continue
       if (!isStrokeHit(stroke, nearCapsules)) continue
       erasedStrokes.push(stroke)

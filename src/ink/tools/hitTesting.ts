@@ -79,8 +79,8 @@ function isStrokeEnclosed(stroke: Stroke, mask: PolygonMask): boolean {
   if (position !== 'crossing') return position === 'inside'
   const polyline = decodeStrokePolyline(stroke.points)
   if (!polyline) return false
-  // Weighted by length, since samples crowd where the pen is slow.
-  let balance = mask.containsPoint(polyline.x[0], polyline.y[0]) ? Number.MIN_VALUE : 0
+  // Weighted by length, since samples are denser where the pen is slow.
+  let netInsideLength = mask.containsPoint(polyline.x[0], polyline.y[0]) ? Number.MIN_VALUE : 0
   for (let index = 1; index < polyline.x.length; index++) {
     const deltaX = polyline.x[index] - polyline.x[index - 1]
     const deltaY = polyline.y[index] - polyline.y[index - 1]
@@ -88,9 +88,9 @@ function isStrokeEnclosed(stroke: Stroke, mask: PolygonMask): boolean {
       polyline.x[index] - deltaX / 2,
       polyline.y[index] - deltaY / 2
     )
-    balance += Math.hypot(deltaX, deltaY) * (isInside ? 1 : -1)
+    netInsideLength += Math.hypot(deltaX, deltaY) * (isInside ? 1 : -1)
   }
-  return balance > 0
+  return netInsideLength > 0
 }
 
 function isImageEnclosed(image: ImageItem, mask: PolygonMask): boolean {

@@ -113,7 +113,7 @@ describe('resizing 400 strokes', () => {
   })
 })
 
-test('a selection can be neither inverted nor dragged out of reach', async () => {
+test('a selection can be neither inverted nor dragged off its page', async () => {
   const { ink } = await createSelectedStroke()
   ink.dragTool('lasso', [150, 150, -900, 150])
   expect(ink.getSelection().box).toMatchObject({ x: -52, w: 104 })

@@ -13,7 +13,7 @@ import type { Gesture, ToolContext } from './Tool'
 const TAP_TOLERANCE = 8
 const MASK_ROW_HEIGHT = 2
 
-/** Selects what a loop encloses, or the item under a tap. A loop over two pages selects on the fuller one. */
+/** Selects what a loop encloses, or the item under a tap. A loop over two pages selects on the one where it encloses more items. */
 export function startLassoGesture(
   { editor, overlay, layout, zoom, isItemVisible }: ToolContext,
   origin: Point

@@ -29,7 +29,7 @@ function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y)
 }
 
-/** Keeps the selection large enough to grab, and no larger than its page. */
+/** Keeps the selection large enough to drag, and no larger than its page. */
 export function clampSelectionScale({ box }: Selection, frame: PageFrame, scale: number): number {
   const size = Math.max(box.w, box.h)
   const maxSize = Math.max(frame.width, frame.height)

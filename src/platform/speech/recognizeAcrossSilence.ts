@@ -22,23 +22,24 @@ export async function recognizeAcrossSilence(
   durationMs: number,
   recognizePart: (startMs: number, durationMs: number) => Promise<NativeRecognitionResult>
 ): Promise<NativeRecognitionResult> {
-  const first = await recognizePart(startMs, durationMs)
-  if (first.error && classifyRecognitionError(first.error) !== 'noSpeech') return first
+  const firstResult = await recognizePart(startMs, durationMs)
+  if (firstResult.error && classifyRecognitionError(firstResult.error) !== 'noSpeech')
+    return firstResult
 
-  const endMs = Math.min(startMs + durationMs, first.fileDurationMs)
-  const writtenEndMs = first.decodedStartMs + first.writtenMs
+  const endMs = Math.min(startMs + durationMs, firstResult.fileDurationMs)
+  const writtenEndMs = firstResult.decodedStartMs + firstResult.writtenMs
   const resumeMs = writtenEndMs - UNREAD_DURATION_MS
-  if (Math.min(endMs - writtenEndMs, resumeMs - startMs) < MIN_PART_DURATION_MS) return first
+  if (Math.min(endMs - writtenEndMs, resumeMs - startMs) < MIN_PART_DURATION_MS) return firstResult
 
-  const rest = await recognizeAcrossSilence(resumeMs, endMs - resumeMs, recognizePart)
-  const offsetMs = rest.decodedStartMs - first.decodedStartMs
-  const laterUtterances = rest.utterances.map((words) =>
+  const remainingResult = await recognizeAcrossSilence(resumeMs, endMs - resumeMs, recognizePart)
+  const offsetMs = remainingResult.decodedStartMs - firstResult.decodedStartMs
+  const laterUtterances = remainingResult.utterances.map((words) =>
     words.map((word) => shiftWord(word, offsetMs))
   )
   return {
-    ...rest,
-    utterances: [...first.utterances, ...laterUtterances],
-    decodedStartMs: first.decodedStartMs,
-    writtenMs: offsetMs + rest.writtenMs,
+    ...remainingResult,
+    utterances: [...firstResult.utterances, ...laterUtterances],
+    decodedStartMs: firstResult.decodedStartMs,
+    writtenMs: offsetMs + remainingResult.writtenMs,
   }
 }

@@ -29,7 +29,7 @@ export function createFileStore(fileSystem: FileSystem, sandbox: Sandbox): FileS
     bytes: Uint8Array,
     firstOperation: 'writeFile' | 'appendFile'
   ): Promise<void> {
-    async function write(absolutePath: string): Promise<void> {
+    async function writeAllChunks(absolutePath: string): Promise<void> {
       for (let offset = 0; offset === 0 || offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
         const chunk = fromByteArray(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT))
         await fileSystem[offset === 0 ? firstOperation : 'appendFile'](
@@ -39,7 +39,7 @@ export function createFileStore(fileSystem: FileSystem, sandbox: Sandbox): FileS
         )
       }
     }
-    return sandbox.runWrite(path, write, bytes.length)
+    return sandbox.runWrite(path, writeAllChunks, bytes.length)
   }
 
   async function transferFile(

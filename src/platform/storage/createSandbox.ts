@@ -34,10 +34,10 @@ export interface Sandbox {
   getFileUri(path: FilePath): string
   /** Deletes a file, or a directory recursively. Resolves if `path` is missing. */
   deletePath(path: FilePath): Promise<void>
-  /** Creates the parent directory, then runs `write`. `byteCount` is the size of the output, where known. */
+  /** Creates the parent directory, then runs `writeFile`. `byteCount` is the size of the output, where known. */
   runWrite<Result>(
     path: FilePath,
-    write: (absolutePath: string) => Promise<Result>,
+    writeFile: (absolutePath: string) => Promise<Result>,
     byteCount?: number
   ): Promise<Result>
   /** Returns a `StorageFullError` if a full disk explains `error`, otherwise `error` itself. */
@@ -79,11 +79,11 @@ export function createSandbox(fileSystem: FileSystem): Sandbox {
         if (await fileSystem.exists(absolutePath)) throw error
       }
     },
-    async runWrite(path, write, byteCount) {
+    async runWrite(path, writeFile, byteCount) {
       const absolutePath = getAbsolutePath(path)
       try {
         await fileSystem.mkdir(getParentDirectory(absolutePath))
-        return await write(absolutePath)
+        return await writeFile(absolutePath)
       } catch (error) {
         throw await classifyWriteError(error, byteCount)
       }

@@ -2,7 +2,7 @@ import { MAX_NOTE_TITLE_LENGTH } from '@/features/notes/api/renameNote'
 import { getNoteDisplayTitle } from '@/features/notes/utils/getNoteDisplayTitle'
 import type { Runtime } from '@/runtime/Runtime'
 import { scaleProgress, throwIfAborted, type OperationOptions } from '@/utils/cancellation'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { createUuid } from '@/utils/uuid'
 import type { BackupNote, Manifest } from '../format/manifest'
 import { commitRestoreBatch } from './commitRestoreBatch'
@@ -23,8 +23,10 @@ export interface RestoreSummary {
 function buildCopyTitle({ i18n: { t } }: Runtime, note: BackupNote): string {
   const suffix = ` ${t('backup.copySuffix')}`
   return (
-    normalizeTitle(getNoteDisplayTitle(note.columns, t), MAX_NOTE_TITLE_LENGTH - suffix.length) +
-    suffix
+    normalizeSingleLine(
+      getNoteDisplayTitle(note.columns, t),
+      MAX_NOTE_TITLE_LENGTH - suffix.length
+    ) + suffix
   )
 }
 

@@ -2,7 +2,7 @@ import { MAX_SEGMENT_COUNT } from '@/database/search/entryIds'
 
 /**
  * Tests a JSON value other than null. Limits are wider than anything that the app writes: refusing
- * a genuine backup would be worse than showing an odd value.
+ * a genuine backup would be worse than showing an implausible value.
  */
 export type ValueRule = (value: unknown) => boolean
 

@@ -3,7 +3,7 @@ import { commitNoteEdit } from '@/features/notes/api/commitNoteEdit'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { getPageList } from '@/features/pages/stores/pageList'
 import type { Command } from '@/history/createHistory'
-import { buildIdeaHandovers } from '@/ink/commands/buildIdeaHandovers'
+import { buildIdeaReassignments } from '@/ink/commands/buildIdeaReassignments'
 import type { EditTransaction, ItemIdentity } from '@/ink/commands/InkEditor'
 import { invertEdit, mergeEdits } from '@/ink/commands/pageEdits'
 import { getPageLayout } from '@/ink/layout/pageLayout'
@@ -84,7 +84,7 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       applyEdit,
       commitEdits() {
         if (edits.length === 0) return
-        buildIdeaHandovers(edits, listCachedPages()).forEach(applyEdit)
+        buildIdeaReassignments(edits, listCachedPages()).forEach(applyEdit)
         session.history.executeCommand(createCommand(mergeEdits(edits), prerequisites))
         releases.forEach((releasePage) => releasePage())
       },
@@ -110,10 +110,10 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       transaction.commitEdits()
     },
     /** Moves the markers of `deletedPage` to the cached pages on which their ideas continue, if any do. */
-    createHandoverCommand(deletedPage: PageContent): Command | undefined {
+    createIdeaReassignmentCommand(deletedPage: PageContent): Command | undefined {
       const { pageId } = deletedPage
       const edits = mergeEdits(
-        buildIdeaHandovers(
+        buildIdeaReassignments(
           [{ pageId, removed: deletedPage.listItems(), added: NO_ITEMS }],
           listCachedPages().filter((page) => page.pageId !== pageId)
         )

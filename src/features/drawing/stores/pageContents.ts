@@ -122,7 +122,7 @@ export const getPageContents = memoizeByScope((runtime: Runtime) => {
     markUnsaved: (pageId: number) => incrementCount(pageId, 'unsavedEditCount'),
     /** While false, the stored `pages.revision` describes the content in memory. */
     hasUnsavedEdits: (pageId: number): boolean => (entries.get(pageId)?.unsavedEditCount ?? 0) > 0,
-    /** Frees a page that has been deleted for good. */
+    /** Frees a page that has been permanently deleted. */
     forgetPage: (pageId: number): void => void entries.delete(pageId),
   }
 })

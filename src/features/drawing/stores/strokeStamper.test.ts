@@ -56,7 +56,7 @@ describe('ideas', () => {
     ])
   })
 
-  test('erasing a first stroke hands over its marker, and undo restores order and offsets', async () => {
+  test('erasing a first stroke reassigns its marker, and undo restores order and offsets', async () => {
     const { ink, session, drawLine, readStoredPages } = await createRecordingSession()
     await drawLine(100, 1000)
     await drawLine(200, 300)
@@ -101,7 +101,7 @@ describe('ideas', () => {
     expect(getIdeaStarts()).toEqual([true])
   })
 
-  test('deleting a page hands its marker to an unloaded page that continues the idea', async () => {
+  test('deleting a page reassigns its marker to an unloaded page that continues the idea', async () => {
     const { ink, runtime, session, drawLine, readStoredPages } = await createRecordingSession(2)
     await drawLine(100, 1000)
     await drawLine(200, 2000)
@@ -161,7 +161,7 @@ describe('Seek', () => {
   })
 })
 
-test('the eraser spares ink that Replay has not drawn yet', async () => {
+test('the eraser ignores ink that Replay has not drawn yet', async () => {
   const { ink, runtime, recorder, recordingId, drawLine } = await createRecordingSession()
   await drawLine(100, 1000)
   await drawLine(200, 4000)

@@ -2,7 +2,7 @@ import { listSegments } from '@/features/transcripts/api/listSegments'
 import type { Runtime } from '@/runtime/Runtime'
 import type { OperationOptions } from '@/utils/cancellation'
 import { formatDuration } from '@/utils/formatDuration'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import type { ExportableRecording } from '../api/getExportSource'
 import { createParagraphBuilder, type HeadingLabel } from './createParagraphBuilder'
 import { TRANSCRIPT_FORMATS, type TranscriptFormatName } from './transcriptFormats'
@@ -34,7 +34,7 @@ async function listHeadingLabels(
     .orderBy('audio_offset_ms')
     .execute()
   return rows
-    .map((row) => ({ text: normalizeTitle(row.text), audioOffsetMs: row.audio_offset_ms }))
+    .map((row) => ({ text: normalizeSingleLine(row.text), audioOffsetMs: row.audio_offset_ms }))
     .filter((label) => label.text !== '')
 }
 
@@ -62,7 +62,7 @@ export async function writeTranscriptDocument(
   const format = TRANSCRIPT_FORMATS[formatName]
   const hasRecordingHeadings = recordings.length > 1
   const totalSegmentCount = recordings.reduce((sum, { segmentCount }) => sum + segmentCount, 0)
-  const blocks = [format.formatTitle(normalizeTitle(title))]
+  const blocks = [format.formatTitle(normalizeSingleLine(title))]
   let completedSegmentCount = 0
   let separator = ''
 

@@ -1,6 +1,6 @@
 import sanitizeFileName from 'sanitize-filename'
 import { encodeUtf8 } from '@/utils/encodeUtf8'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 
 /** File systems allow 255 bytes. The rest is left for the " (2)" that a receiving app appends to a duplicate. */
 const MAX_FILE_NAME_BYTE_COUNT = 240
@@ -30,15 +30,18 @@ function trimDots(name: string): string {
  * Only `title` is sanitized and shortened; `suffix` is the app's own text.
  */
 export function buildExportFileName(title: string, extension: string, suffix?: string): string {
-  const ending = `${suffix ? ` - ${suffix}` : ''}.${extension}`
+  const suffixAndExtension = `${suffix ? ` - ${suffix}` : ''}.${extension}`
   // The prefix stops sanitizeFileName from discarding a title that starts with a reserved name.
   const allowedText = sanitizeFileName(
-    `_${normalizeTitle(title).replace(DIRECTION_CONTROLS, '')}`,
+    `_${normalizeSingleLine(title).replace(DIRECTION_CONTROLS, '')}`,
     { replacement: ' ' }
   ).slice(1)
   const stem = trimDots(
-    truncateToByteCount(normalizeTitle(allowedText), MAX_FILE_NAME_BYTE_COUNT - countBytes(ending))
+    truncateToByteCount(
+      normalizeSingleLine(allowedText),
+      MAX_FILE_NAME_BYTE_COUNT - countBytes(suffixAndExtension)
+    )
   )
-  const fileName = `${stem || FALLBACK_TITLE}${ending}`
+  const fileName = `${stem || FALLBACK_TITLE}${suffixAndExtension}`
   return sanitizeFileName(fileName) || `_${fileName}`
 }

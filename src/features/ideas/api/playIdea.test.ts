@@ -9,7 +9,7 @@ import { playIdea } from './playIdea'
 /** A running recording at 0:45, with ideas written at 0:10 and 0:40. */
 async function recordTwoIdeas() {
   const audio = await createAudioTestSession()
-  await audio.recordFor(10_000)
+  await audio.recordAudio(10_000)
   await audio.drawLine(100, 100)
   await audio.drawLine(150, 100)
   await audio.advanceTime(29_600)
@@ -100,9 +100,10 @@ test('the Seek tool asks before it pauses a recording', async () => {
 })
 
 test('the Seek tool plays the recording that the ink belongs to', async () => {
-  const { session, recorder, engine, recordFor, drawLine, listRecordings } = await recordTwoIdeas()
+  const { session, recorder, engine, recordAudio, drawLine, listRecordings } =
+    await recordTwoIdeas()
   await recorder.stopRecording()
-  await recordFor(2000)
+  await recordAudio(2000)
   await recorder.stopRecording()
   getToolController(session).selectTool('seek')
   await drawLine(120, 100)

@@ -11,7 +11,7 @@ import { saveIdeaLabel } from './saveIdeaLabel'
 async function recordOneIdea() {
   const audio = await createAudioTestSession()
   const { runtime, session } = audio
-  await audio.recordFor(2000)
+  await audio.recordAudio(2000)
   await audio.drawLine(100, 100)
   await audio.drawLine(300, 100)
   return {
@@ -44,7 +44,7 @@ test('a label gets the time at which it was asked for, during or after the recor
   ])
 })
 
-test('adding, editing, removing and restoring a label keep the search index in step', async () => {
+test('adding, editing, removing and restoring a label keep the search index consistent', async () => {
   const { runtime, session, labelEditor, advanceTime, listIdeas, listIndexedLabels } =
     await recordOneIdea()
   await saveIdeaLabel(session, (await listIdeas())[0], 'Budget')

@@ -1,7 +1,7 @@
 import { buildLabelIndexStatements } from '@/database/search/indexStatements'
 import { commitNoteEdit } from '@/features/notes/api/commitNoteEdit'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { createUuid } from '@/utils/uuid'
 import type { LabelTarget } from '../types'
 
@@ -14,7 +14,7 @@ export async function saveIdeaLabel(
   text: string
 ): Promise<void> {
   const { query, allocateId } = runtime.database
-  const label = normalizeTitle(text, MAX_LABEL_LENGTH)
+  const label = normalizeSingleLine(text, MAX_LABEL_LENGTH)
   const labelId = target.labelId ?? allocateId('idea_labels')
   const upsert = query
     .insertInto('idea_labels')

@@ -170,9 +170,9 @@ test('no sequence of lifecycle and authentication events shows content without a
           const isEnabled = getSettings(runtime).store.getState().appLockEnabled
           const wasInBackground = appLifecycle.getAppState() === 'background'
           if (event === 'active' || event === 'inactive' || event === 'background') {
-            const isExcused =
+            const isBehindOwnPrompt =
               systemName === 'android' && (authenticationPrompt || closePermissionPrompt)
-            if (event === 'background' && !wasInBackground && isEnabled && !isExcused)
+            if (event === 'background' && !wasInBackground && isEnabled && !isBehindOwnPrompt)
               needsAuthentication = true
             appLifecycle.setAppState(event)
           } else if (event === 'wait') {

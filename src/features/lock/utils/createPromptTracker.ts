@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/Clock'
 
-/** Android reports the same `background` state for a prompt and for leaving the app, so a prompt excuses only this much of it. */
+/** Android reports the same `background` state for a prompt and for leaving the app, so a prompt suppresses the lock only for this duration. */
 export const PROMPT_OPEN_TIMEOUT_MS = 60_000
 
 /** A prompt's result can arrive this long before the app is `active` again. */

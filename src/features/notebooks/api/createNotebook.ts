@@ -1,5 +1,5 @@
 import type { Runtime } from '@/runtime/Runtime'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { createUuid } from '@/utils/uuid'
 
 export const MAX_NOTEBOOK_TITLE_LENGTH = 80
@@ -15,7 +15,7 @@ export async function createNotebook(
       database.query.insertInto('notebooks').values({
         id,
         uuid: createUuid(),
-        title: normalizeTitle(title, MAX_NOTEBOOK_TITLE_LENGTH),
+        title: normalizeSingleLine(title, MAX_NOTEBOOK_TITLE_LENGTH),
         created_at: services.clock.getWallTimeMs(),
         sort_order: id,
       }),

@@ -1,5 +1,5 @@
 import type { Runtime } from '@/runtime/Runtime'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { MAX_NOTEBOOK_TITLE_LENGTH } from './createNotebook'
 
 export function renameNotebook(
@@ -9,7 +9,7 @@ export function renameNotebook(
 ): Promise<void> {
   const update = database.query
     .updateTable('notebooks')
-    .set({ title: normalizeTitle(title, MAX_NOTEBOOK_TITLE_LENGTH) })
+    .set({ title: normalizeSingleLine(title, MAX_NOTEBOOK_TITLE_LENGTH) })
     .where('id', '=', notebookId)
   return database.commitBatch([update], { mode: 'once', topics: ['notebooks', 'search'] })
 }

@@ -50,24 +50,24 @@ async function findRank(
   compareTitles: TitleComparator
 ): Promise<number | null> {
   const rankedNotes = database.query.selectFrom('notes').where('title_rank', 'is not', null)
-  const { count } = await rankedNotes
-    .select(({ fn }) => fn.countAll<number>().as('count'))
+  const { rankedCount } = await rankedNotes
+    .select(({ fn }) => fn.countAll<number>().as('rankedCount'))
     .executeTakeFirstOrThrow()
   let lowerRank: number | undefined
   let upperRank: number | undefined
-  for (let low = 0, high = count; low < high;) {
+  for (let low = 0, high = rankedCount; low < high;) {
     const middle = (low + high) >>> 1
-    const other = await rankedNotes
+    const middleNote = await rankedNotes
       .select(['id', 'title', 'title_rank as rank'])
       .$narrowType<{ rank: number }>()
       .orderBy('title_rank')
       .limit(1)
       .offset(middle)
       .executeTakeFirstOrThrow()
-    const order = compareTitles(note, other)
-    if (order === 0) return other.rank
-    if (order > 0) [low, lowerRank] = [middle + 1, other.rank]
-    else [high, upperRank] = [middle, other.rank]
+    const order = compareTitles(note, middleNote)
+    if (order === 0) return middleNote.rank
+    if (order > 0) [low, lowerRank] = [middle + 1, middleNote.rank]
+    else [high, upperRank] = [middle, middleNote.rank]
   }
   if (lowerRank === undefined) return (upperRank ?? 0) - RANK_GAP
   if (upperRank === undefined) return lowerRank + RANK_GAP

@@ -1,12 +1,12 @@
 import { buildTitleIndexStatements } from '@/database/search/indexStatements'
 import type { Runtime } from '@/runtime/Runtime'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { commitNoteEdit } from './commitNoteEdit'
 
 export const MAX_NOTE_TITLE_LENGTH = 120
 
 export function renameNote(runtime: Runtime, noteId: number, typedTitle: string): Promise<void> {
-  const title = normalizeTitle(typedTitle, MAX_NOTE_TITLE_LENGTH)
+  const title = normalizeSingleLine(typedTitle, MAX_NOTE_TITLE_LENGTH)
   return commitNoteEdit(
     runtime,
     noteId,

@@ -32,8 +32,8 @@ export function bindPlayerToNote(
     const { recordingId } = player.store.getState()
     if (!isBound || pendingSelectionCount > 0) return
     if (recordings.some(({ id }) => id === recordingId)) return
-    const latest = recordings.filter(isRecordingClosed).pop()
-    if (latest) await selectPosition({ recordingId: latest.id, audioOffsetMs: 0 })
+    const latestRecording = recordings.filter(isRecordingClosed).pop()
+    if (latestRecording) await selectPosition({ recordingId: latestRecording.id, audioOffsetMs: 0 })
     else if (recordingId !== null) await player.closePlayer()
   }
 
@@ -48,8 +48,9 @@ export function bindPlayerToNote(
       if (topics.includes('recordings')) requestRepair()
     }),
     getRecorder(runtime).store.subscribe(({ status, openRecording, isPausedForPlayback }) => {
-      const hasHalted = status === 'stopping' || (status === 'paused' && !isPausedForPlayback)
-      if (hasHalted && openRecording?.noteId === noteId) {
+      const isCaptureSuspended =
+        status === 'stopping' || (status === 'paused' && !isPausedForPlayback)
+      if (isCaptureSuspended && openRecording?.noteId === noteId) {
         void selectPosition({ recordingId: openRecording.id, audioOffsetMs: 0 })
       }
     }),

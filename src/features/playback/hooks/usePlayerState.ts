@@ -14,12 +14,12 @@ export function usePlaybackSeconds(recordingId: number): {
 } {
   const { subscribeToPosition, getPositionMs, getDurationMs } = getPlayer(useRuntime())
   const isSelected = usePlayerState((state) => state.recordingId === recordingId)
-  const toSeconds = (timeMs: number): number => (isSelected ? Math.floor(timeMs / 1000) : 0)
+  const convertToSeconds = (timeMs: number): number => (isSelected ? Math.floor(timeMs / 1000) : 0)
   const positionSeconds = useSyncExternalStore(subscribeToPosition, () =>
-    toSeconds(getPositionMs())
+    convertToSeconds(getPositionMs())
   )
   const durationSeconds = useSyncExternalStore(subscribeToPosition, () =>
-    toSeconds(getDurationMs())
+    convertToSeconds(getDurationMs())
   )
   return { positionSeconds: Math.min(positionSeconds, durationSeconds), durationSeconds }
 }

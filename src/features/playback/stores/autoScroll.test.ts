@@ -23,7 +23,7 @@ async function createThreePageSession() {
 /** Records 10 s on each page. */
 async function createRecordedSession() {
   const audio = await createThreePageSession()
-  await audio.recordFor(10_000)
+  await audio.recordAudio(10_000)
   for (const pageNumber of [2, 3]) {
     audio.showPage(pageNumber)
     await audio.advanceTime(10_000)
@@ -34,9 +34,9 @@ async function createRecordedSession() {
 }
 
 test('pages that are only scrolled past are not stored', async () => {
-  const { runtime, recorder, pageIds, showPage, recordFor, advanceTime } =
+  const { runtime, recorder, pageIds, showPage, recordAudio, advanceTime } =
     await createThreePageSession()
-  await recordFor(2000)
+  await recordAudio(2000)
   showPage(2)
   await advanceTime(100)
   showPage(3)
@@ -93,7 +93,7 @@ test('the page does not turn while the user writes', async () => {
 test('after a visit to page 2 during a pause, Replay shows the next stroke on page 1', async () => {
   const { runtime, session, recorder, pageList, pageIds, showPage, advanceTime, ...audio } =
     await createThreePageSession()
-  await audio.recordFor(2000)
+  await audio.recordAudio(2000)
   await recorder.pauseRecording()
   showPage(2)
   await advanceTime(3000)

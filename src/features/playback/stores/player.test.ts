@@ -16,8 +16,8 @@ async function createRecordedSession() {
 
 describe('transport', () => {
   test('a recording without ink plays from 0, stops at its end, and starts over', async () => {
-    const { recorder, player, engine, recordFor, advanceTime } = await createAudioTestSession()
-    await recordFor(3000)
+    const { recorder, player, engine, recordAudio, advanceTime } = await createAudioTestSession()
+    await recordAudio(3000)
     await recorder.stopCapture()
     await player.playSelection()
     expect(engine.playback).toMatchObject({ positionMs: 0, path: expect.stringMatching(/\.m4a$/) })
@@ -101,17 +101,17 @@ describe('pauses', () => {
   test.each([
     {
       cause: 'the app locks',
-      interrupt: (audio) => audio.services.appLifecycle.setAppState('background'),
+      interruptPlayback: (audio) => audio.services.appLifecycle.setAppState('background'),
     },
-    { cause: 'a call arrives', interrupt: (audio) => audio.engine.interruptAudio() },
-    { cause: 'a recording starts', interrupt: (audio) => audio.recordFor(0) },
-  ])('when $cause', async ({ interrupt }) => {
+    { cause: 'a call arrives', interruptPlayback: (audio) => audio.engine.interruptAudio() },
+    { cause: 'a recording starts', interruptPlayback: (audio) => audio.recordAudio(0) },
+  ])('when $cause', async ({ interruptPlayback }) => {
     const audio = await createRecordedSession()
     const { runtime, player, engine, advanceTime } = audio
     await getSettings(runtime).saveSettings({ appLockEnabled: true })
     await player.playSelection()
     await advanceTime(2000)
-    await interrupt(audio)
+    await interruptPlayback(audio)
     await advanceTime(1000)
 
     expect(engine.playback).toBeNull()
@@ -156,10 +156,10 @@ describe('selection', () => {
   })
 
   test('Replay starts playback, and a new recording turns it off', async () => {
-    const { session, player, recordFor } = await createRecordedSession()
+    const { session, player, recordAudio } = await createRecordedSession()
     await toggleReplay(session)
     expect(player.store.getState()).toMatchObject({ isReplayEnabled: true, isPlaying: true })
-    await recordFor(100)
+    await recordAudio(100)
     expect(player.store.getState()).toMatchObject({ isReplayEnabled: false, isPlaying: false })
   })
 })
@@ -172,26 +172,26 @@ describe('during a slow finalization', () => {
       await waitForDuration(30_000)
       return finalizeRecording(...paths)
     }
-    await audio.recordFor(2000)
+    await audio.recordAudio(2000)
     await audio.recorder.stopCapture()
     return audio
   }
 
   test('other recordings, the open one included, play at once', async () => {
-    const { player, recorder, engine, recordingId, recordFor } = await createFinalizingSession()
+    const { player, recorder, engine, recordingId, recordAudio } = await createFinalizingSession()
     await player.playFrom({ recordingId, audioOffsetMs: 4000 })
     expect(engine.playback).toMatchObject({ positionMs: 4000 })
 
-    await recordFor(3000)
+    await recordAudio(3000)
     const { openRecording } = recorder.store.getState()
     await player.playFrom({ recordingId: openRecording.id, audioOffsetMs: 1000 })
     expect(engine.playback).toMatchObject({ path: openRecording.filePath, positionMs: 1000 })
   })
 
   test('a waiting Play does not pause a recording that starts meanwhile', async () => {
-    const { player, engine, recordFor } = await createFinalizingSession()
+    const { player, engine, recordAudio } = await createFinalizingSession()
     void player.playSelection()
-    await recordFor(30_500)
+    await recordAudio(30_500)
 
     expect(engine.isCapturing()).toBe(true)
     expect(engine.playback).toBeNull()
@@ -209,8 +209,8 @@ test('at its end, Replay includes ink that is later than the audio', async () =>
 })
 
 test('writing during a pause turns Replay off, since it would hide the new ink', async () => {
-  const { session, player, recorder, recordFor, drawLine } = await createAudioTestSession()
-  await recordFor(5000)
+  const { session, player, recorder, recordAudio, drawLine } = await createAudioTestSession()
+  await recordAudio(5000)
   await recorder.pauseRecording()
   await toggleReplay(session)
   expect(player.store.getState().isReplayEnabled).toBe(true)

@@ -10,9 +10,9 @@ import { getMicrophoneAccess } from './microphoneAccess'
 
 describe('states', () => {
   test('moves between recording and paused, then to finished with one finalized file', async () => {
-    const { recorder, services, recordFor, advanceTime, listRecordings, listNoticeMessages } =
+    const { recorder, services, recordAudio, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(3000)
+    await recordAudio(3000)
     expect(await listRecordings()).toMatchObject([{ state: 'recording' }])
     await recorder.pauseRecording()
     await advanceTime(60_000)
@@ -32,9 +32,9 @@ describe('states', () => {
   })
 
   test('saves none of a sound that plays only while paused', async () => {
-    const { recorder, engine, services, recordFor, advanceTime, listRecordings } =
+    const { recorder, engine, services, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
-    await recordFor(2000)
+    await recordAudio(2000)
     await recorder.pauseRecording()
     engine.inputLevel = 1
     await advanceTime(5000)
@@ -49,7 +49,7 @@ describe('states', () => {
   })
 
   test('a slow pause stays a pause', async () => {
-    const { recorder, engine, recordFor, advanceTime, listRecordings } =
+    const { recorder, engine, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
     const { pauseRecording } = engine
     engine.pauseRecording = () =>
@@ -57,7 +57,7 @@ describe('states', () => {
         (positionMs) =>
           new Promise((resolve) => setTimeout(resolve, 2 * STALL_TIMEOUT_MS, positionMs))
       )
-    await recordFor(1000)
+    await recordAudio(1000)
     void recorder.pauseRecording()
     await advanceTime(3 * STALL_TIMEOUT_MS)
 
@@ -68,13 +68,13 @@ describe('states', () => {
   test('repeated taps make one recording', async () => {
     const { recorder, session, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    const tapTwice = (runCommand) => Promise.all([runCommand(), runCommand()])
-    await tapTwice(() => recorder.startRecording(session.noteId))
+    const runCommandTwice = (runCommand) => Promise.all([runCommand(), runCommand()])
+    await runCommandTwice(() => recorder.startRecording(session.noteId))
     await advanceTime(1000)
-    await tapTwice(recorder.pauseRecording)
-    await tapTwice(recorder.resumeRecording)
+    await runCommandTwice(recorder.pauseRecording)
+    await runCommandTwice(recorder.resumeRecording)
     await advanceTime(1000)
-    await tapTwice(recorder.stopRecording)
+    await runCommandTwice(recorder.stopRecording)
 
     expect(await listRecordings()).toMatchObject([{ state: 'finished', durationMs: 2000 }])
     expect(listNoticeMessages()).toEqual([])
@@ -90,16 +90,16 @@ describe('states', () => {
   })
 
   test('a slow finalization does not delay the next recording', async () => {
-    const { recorder, engine, recordFor, advanceTime, listRecordings } =
+    const { recorder, engine, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
     const { finalizeRecording } = engine
     engine.finalizeRecording = async (...paths) => {
       await waitForDuration(30_000)
       return finalizeRecording(...paths)
     }
-    await recordFor(2000)
+    await recordAudio(2000)
     await recorder.stopCapture()
-    await recordFor(5000)
+    await recordAudio(5000)
     await recorder.stopCapture()
     await advanceTime(60_000)
 
@@ -107,26 +107,26 @@ describe('states', () => {
   })
 
   test('reminds of consent once, while capture is already running', async () => {
-    const { runtime, recorder, engine, recordFor, listNoticeMessages } =
+    const { runtime, recorder, engine, recordAudio, listNoticeMessages } =
       await createAudioTestSession()
     getSettings(runtime).updateSettings({ hasSeenConsentReminder: false })
-    await recordFor(1000)
+    await recordAudio(1000)
     expect(engine.isCapturing()).toBe(true)
     expect(listNoticeMessages()).toEqual(['Make sure everyone you record has agreed to it.'])
 
     runtime.notices.store.setState({ notices: [] })
     await recorder.stopRecording()
-    await recordFor(1000)
+    await recordAudio(1000)
     expect(listNoticeMessages()).toEqual([])
   })
 })
 
 describe('refusals', () => {
   test('a denied microphone shows the message, links to settings and creates no recording', async () => {
-    const { runtime, services, recordFor, advanceTime, listRecordings } =
+    const { runtime, services, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
     services.permissionManager.promptAnswer = 'denied'
-    await recordFor(1000)
+    await recordAudio(1000)
 
     const [notice] = runtime.notices.store.getState().notices
     expect(notice.message).toBe('Microphone access is off — enable in Settings')
@@ -143,14 +143,14 @@ describe('refusals', () => {
   })
 
   test('a note takes its 20th recording and refuses the 21st', async () => {
-    const { runtime, session, recorder, recordFor, listRecordings, listNoticeMessages } =
+    const { runtime, session, recorder, recordAudio, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
     for (let count = 1; count < MAX_RECORDING_COUNT; count++) {
       await createTestRecording(runtime, session.noteId)
     }
-    await recordFor(1000)
+    await recordAudio(1000)
     await recorder.stopRecording()
-    await recordFor(1000)
+    await recordAudio(1000)
 
     expect(await listRecordings()).toHaveLength(20)
     expect(recorder.store.getState().status).toBe('idle')
@@ -158,10 +158,10 @@ describe('refusals', () => {
   })
 
   test('a recorder that cannot start leaves no rows', async () => {
-    const { runtime, engine, recordFor, listRecordings, listNoticeMessages } =
+    const { runtime, engine, recordAudio, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
     engine.startError = new Error('The audio session is busy')
-    await recordFor(1000)
+    await recordAudio(1000)
 
     expect(await listRecordings()).toEqual([])
     expect(await runtime.database.query.selectFrom('assets').selectAll().execute()).toEqual([])
@@ -171,9 +171,9 @@ describe('refusals', () => {
 
 describe('endings without Stop', () => {
   test('a call finishes the recording and says so', async () => {
-    const { engine, recorder, recordFor, listRecordings, listNoticeMessages } =
+    const { engine, recorder, recordAudio, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(7500)
+    await recordAudio(7500)
     engine.interruptAudio()
     await recorder.waitForFinalization()
 
@@ -184,9 +184,9 @@ describe('endings without Stop', () => {
   })
 
   test('a resume that does not advance continues in a new file', async () => {
-    const { engine, recorder, recordFor, advanceTime, listRecordings, listNoticeMessages } =
+    const { engine, recorder, recordAudio, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(5000)
+    await recordAudio(5000)
     await recorder.pauseRecording()
     engine.ignoresResume = true
     await recorder.resumeRecording()
@@ -202,9 +202,9 @@ describe('endings without Stop', () => {
   })
 
   test('a recorder that never advances is not restarted', async () => {
-    const { engine, recorder, recordFor, advanceTime, listRecordings, listNoticeMessages } =
+    const { engine, recorder, recordAudio, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(0)
+    await recordAudio(0)
     engine.stallCapture()
     await advanceTime(10_000)
 
@@ -219,9 +219,9 @@ describe('endings without Stop', () => {
   ])(
     'at 4 hours, $minutesSinceEdit minutes after an edit, the states are $expectedStates',
     async ({ minutesSinceEdit, expectedStates }) => {
-      const { runtime, engine, unbindAudio, recordFor, drawLine, advanceTime, ...audio } =
+      const { runtime, engine, unbindAudio, recordAudio, drawLine, advanceTime, ...audio } =
         await createAudioTestSession()
-      await recordFor(1000)
+      await recordAudio(1000)
       await drawLine(100, 100)
       unbindAudio()
       vi.setSystemTime(Date.now() + minutesSinceEdit * 60_000)

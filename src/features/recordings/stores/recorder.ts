@@ -19,7 +19,7 @@ import {
 import { getAudioQueue } from './audioQueue'
 import { createCaptureMonitor } from './createCaptureMonitor'
 
-/** The stored duration stands in for the file's if a recovered file cannot be finalized. */
+/** The stored duration replaces the file's if a recovered file cannot be finalized. */
 const DURATION_CHECKPOINT_INTERVAL_MS = 10_000
 
 export interface RecorderState {

@@ -7,9 +7,9 @@ import { STALL_TIMEOUT_MS } from './createCaptureMonitor'
 
 describe('continuation', () => {
   test('a crash of the system recorder continues in a new recording', async () => {
-    const { engine, recorder, recordFor, advanceTime, listRecordings } =
+    const { engine, recorder, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
-    await recordFor(MIN_STABLE_DURATION_MS)
+    await recordAudio(MIN_STABLE_DURATION_MS)
     engine.failCapture()
     await advanceTime(5000)
     await recorder.stopRecording()
@@ -21,9 +21,9 @@ describe('continuation', () => {
   })
 
   test('a crash during a pause leaves the microphone off', async () => {
-    const { engine, recorder, recordFor, advanceTime, listRecordings } =
+    const { engine, recorder, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
-    await recordFor(MIN_STABLE_DURATION_MS)
+    await recordAudio(MIN_STABLE_DURATION_MS)
     await recorder.pauseRecording()
     engine.failCapture()
     await advanceTime(1000)
@@ -35,9 +35,9 @@ describe('continuation', () => {
   test.each(['failCapture', 'stallCapture'])(
     'a recurring %s starts only one more recording',
     async (faultName) => {
-      const { engine, recorder, recordFor, advanceTime, listRecordings } =
+      const { engine, recorder, recordAudio, advanceTime, listRecordings } =
         await createAudioTestSession()
-      await recordFor(MIN_STABLE_DURATION_MS)
+      await recordAudio(MIN_STABLE_DURATION_MS)
       for (let faultCount = 0; faultCount < 2; faultCount++) {
         engine[faultName]()
         await advanceTime(STALL_TIMEOUT_MS + 1000)
@@ -49,9 +49,9 @@ describe('continuation', () => {
   )
 
   test('missing progress reports are no stall while the file grows', async () => {
-    const { engine, recorder, recordFor, advanceTime, listRecordings, listNoticeMessages } =
+    const { engine, recorder, recordAudio, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(2000)
+    await recordAudio(2000)
     engine.dropsProgress = true
     await advanceTime(6000)
     engine.dropsProgress = false
@@ -63,9 +63,9 @@ describe('continuation', () => {
   })
 
   test('a busy database loses no audio at the duration limit', async () => {
-    const { runtime, engine, recorder, recordFor, advanceTime, listRecordings } =
+    const { runtime, engine, recorder, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
-    await recordFor(1000)
+    await recordAudio(1000)
     engine.advanceCapture(MAX_RECORDING_DURATION_MS - 4000)
     void runtime.database.readSnapshot(() => waitForDuration(2900))
     await advanceTime(10_000)
@@ -78,12 +78,12 @@ describe('continuation', () => {
 })
 
 test('a finalized file that lacks the last fifth does not replace the capture file', async () => {
-  const { engine, services, recorder, recordFor, listRecordings } = await createAudioTestSession()
+  const { engine, services, recorder, recordAudio, listRecordings } = await createAudioTestSession()
   engine.finalizeRecording = async (_capturePath, outputPath) => {
     await services.fileStore.writeBytes(outputPath, new Uint8Array(320))
     return { durationMs: 16_000 }
   }
-  await recordFor(20_000)
+  await recordAudio(20_000)
   await recorder.stopRecording()
 
   expect(await listRecordings()).toMatchObject([
@@ -92,18 +92,18 @@ test('a finalized file that lacks the last fifth does not replace the capture fi
 })
 
 test('a new recording dismisses the notices that say nothing is being recorded', async () => {
-  const { runtime, services, engine, recorder, recordFor, listNoticeMessages } =
+  const { runtime, services, engine, recorder, recordAudio, listNoticeMessages } =
     await createAudioTestSession()
   runtime.notices.showNotice({ tone: 'error', message: 'Unrelated' })
   services.permissionManager.promptAnswer = 'denied'
-  await recordFor(1000)
+  await recordAudio(1000)
   services.permissionManager.status = 'granted'
-  await recordFor(1000)
+  await recordAudio(1000)
   expect(listNoticeMessages()).toEqual(['Unrelated'])
 
   engine.interruptAudio()
   await recorder.waitForFinalization()
   expect(listNoticeMessages()).toHaveLength(2)
-  await recordFor(1000)
+  await recordAudio(1000)
   expect(listNoticeMessages()).toEqual(['Unrelated'])
 })

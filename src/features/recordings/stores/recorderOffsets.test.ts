@@ -13,9 +13,9 @@ async function listStrokeOffsets({ database }) {
 }
 
 test('an offset excludes pauses, and is null outside a recording', async () => {
-  const { runtime, recorder, recordFor, advanceTime, drawLine } = await createAudioTestSession()
+  const { runtime, recorder, recordAudio, advanceTime, drawLine } = await createAudioTestSession()
   await drawLine(100, 100)
-  await recordFor(30_000)
+  await recordAudio(30_000)
   await recorder.pauseRecording()
   await advanceTime(5000)
   await drawLine(100, 200)
@@ -30,18 +30,18 @@ test('an offset excludes pauses, and is null outside a recording', async () => {
 })
 
 test('ink in another note gets no position', async () => {
-  const { session, recorder, recordFor } = await createAudioTestSession()
-  await recordFor(1000)
+  const { session, recorder, recordAudio } = await createAudioTestSession()
+  await recordAudio(1000)
   expect(recorder.getAudioPosition(session.noteId + 1, performance.now())).toBeNull()
 })
 
 test('the last marker is accurate after 90 minutes, 20 pauses, clock drift and a wall clock change', async () => {
-  const { runtime, engine, recorder, recordFor, advanceTime, drawLine, listRecordings } =
+  const { runtime, engine, recorder, recordAudio, advanceTime, drawLine, listRecordings } =
     await createAudioTestSession()
   // Offsets from the monotonic clock alone would be 2.7 s off at the end.
   engine.clockRate = 0.9995
   engine.progressIntervalMs = 1000
-  await recordFor(0)
+  await recordAudio(0)
   for (let pauseIndex = 0; pauseIndex < 20; pauseIndex++) {
     await advanceTime(pauseIndex === 0 ? 71 * 60_000 : 60_000)
     await recorder.pauseRecording()
@@ -94,7 +94,7 @@ test('after any pauses and wall clock changes, the offset is the captured durati
   await fc.assert(property, { seed: 5, numRuns: 50 })
 })
 
-test('late reports do not move the audio clock once one prompt report has arrived', () => {
+test('late reports do not move the audio clock once one undelayed report has arrived', () => {
   const delays = fc.array(fc.integer({ min: 0, max: 3000 }), { maxLength: 9 })
   const property = fc.property(delays, delays, (earlierDelaysMs, laterDelaysMs) => {
     const clock = createAudioClock()

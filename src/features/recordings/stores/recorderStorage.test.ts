@@ -21,8 +21,8 @@ async function killAndRelaunch({ runtime, services }) {
 describe('storage failures', () => {
   test('a disk that fills fails the recording and keeps its audio playable', async () => {
     const audio = await createAudioTestSession()
-    const { services, engine, player, recordFor, advanceTime, listRecordings } = audio
-    await recordFor(10_000)
+    const { services, engine, player, recordAudio, advanceTime, listRecordings } = audio
+    await recordAudio(10_000)
     services.disk.isFull = true
     await advanceTime(1000)
     expect(engine.isCapturing()).toBe(false)
@@ -44,12 +44,12 @@ describe('storage failures', () => {
   })
 
   test('stops before free space is gone, and refuses to start again', async () => {
-    const { services, recordFor, advanceTime, listRecordings, listNoticeMessages } =
+    const { services, recordAudio, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(10_000)
+    await recordAudio(10_000)
     services.disk.freeByteCount = MIN_FREE_BYTE_COUNT
     await advanceTime(5000)
-    await recordFor(1000)
+    await recordAudio(1000)
 
     expect(await listRecordings()).toMatchObject([
       { state: 'finished', failureReason: 'storageFull', durationMs: 12_000 },
@@ -58,12 +58,13 @@ describe('storage failures', () => {
   })
 
   test('a truncated finalized file does not replace the capture file', async () => {
-    const { engine, services, recorder, recordFor, listRecordings } = await createAudioTestSession()
+    const { engine, services, recorder, recordAudio, listRecordings } =
+      await createAudioTestSession()
     engine.finalizeRecording = async (_capturePath, outputPath) => {
       await services.fileStore.writeBytes(outputPath, new Uint8Array(20))
       return { durationMs: 1000 }
     }
-    await recordFor(10_000)
+    await recordAudio(10_000)
     await recorder.stopRecording()
 
     const [recording] = await listRecordings()
@@ -74,9 +75,9 @@ describe('storage failures', () => {
   })
 
   test('a file that stops growing fails the recording', async () => {
-    const { engine, recordFor, advanceTime, listRecordings, listNoticeMessages } =
+    const { engine, recordAudio, advanceTime, listRecordings, listNoticeMessages } =
       await createAudioTestSession()
-    await recordFor(10_000)
+    await recordAudio(10_000)
     engine.dropsWrites = true
     await advanceTime(FILE_GROWTH_TIMEOUT_MS + 2000)
 
@@ -92,7 +93,7 @@ describe('launch recovery', () => {
     'a kill at 10.5 s while %s leaves a finished recording',
     async (state) => {
       const audio = await createAudioTestSession()
-      await audio.recordFor(10_500)
+      await audio.recordAudio(10_500)
       if (state === 'paused') await audio.recorder.pauseRecording()
       const runtime = await killAndRelaunch(audio)
 
@@ -109,9 +110,9 @@ describe('launch recovery', () => {
   )
 
   test('the launch does not wait for the finalization of a recovered recording', async () => {
-    const { runtime, services, engine, recordFor, advanceTime, listRecordings } =
+    const { runtime, services, engine, recordAudio, advanceTime, listRecordings } =
       await createAudioTestSession()
-    await recordFor(10_000)
+    await recordAudio(10_000)
     engine.killProcess()
     runtime.dispose()
     const { finalizeRecording } = engine
@@ -126,7 +127,7 @@ describe('launch recovery', () => {
 
   test('a kill before any audio leaves nothing', async () => {
     const audio = await createAudioTestSession()
-    await audio.recordFor(0)
+    await audio.recordAudio(0)
     const runtime = await killAndRelaunch(audio)
 
     expect(await audio.listRecordings()).toEqual([])
@@ -139,7 +140,7 @@ describe('launch recovery', () => {
     async (writeCount) => {
       const audio = await createAudioTestSession()
       const { disk, fileStore } = audio.services
-      await audio.recordFor(10_000)
+      await audio.recordAudio(10_000)
       let remainingCount = writeCount
       disk.beforeWrite = (operation) => {
         if (remainingCount-- <= 0) throw new Error(`The process ended before ${operation}`)

@@ -1,4 +1,4 @@
-/** About two seconds of reports: enough to include a prompt one, and too few for drift to matter. */
+/** About two seconds of reports: enough to include one with low latency, and too few for drift to matter. */
 const REPORT_WINDOW_SIZE = 20
 
 /** Maps monotonic time to a position in the audio, between the engine's reports. */

@@ -43,7 +43,7 @@ export function createStorageMonitor(
     },
     reportWriteFailure() {
       hasFreeSpace().then(
-        (isFree) => onFailure(isFree ? 'writeFailed' : 'storageFull'),
+        (hasSpace) => onFailure(hasSpace ? 'writeFailed' : 'storageFull'),
         () => onFailure('writeFailed')
       )
     },

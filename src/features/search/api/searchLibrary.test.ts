@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { TITLE_GROUP_ID } from '@/database/search/entryIds'
 import { renameNote } from '@/features/notes/api/renameNote'
 import { addPageChangeEvent } from '@/features/recordings/api/pageChangeEvents'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import {
   createSearchableNote,
   LABEL_OFFSET_MS,
@@ -62,24 +62,24 @@ function createSegments(texts) {
 
 test('titles come first, then labels, slides and speech, grouped by note from the newest', async () => {
   const { runtime } = await createTestRuntime()
-  const older = await createSearchableNote(runtime, {
+  const olderNote = await createSearchableNote(runtime, {
     title: 'Budget review',
     label: 'New budget',
     slideText: 'Agenda\n  Budgets for 2027',
     transcript: 'we cut the budget today',
   })
-  const newer = await createSearchableNote(runtime, { transcript: 'budget again' })
+  const newerNote = await createSearchableNote(runtime, { transcript: 'budget again' })
   await createSearchableNote(runtime, { title: 'Biology', transcript: 'cells divide' })
 
   const { groups, nextCursor } = await searchLibrary(runtime.database, parseQuery('budg'))
   expect(nextCursor).toBeNull()
   expect(groups.map(({ id, matches }) => [id, ...matches.map(formatSnippet)])).toEqual([
     [TITLE_GROUP_ID, '[Budget] review'],
-    [newer.noteId, '[budget] again'],
-    [older.noteId, 'New [budget]', 'Agenda [Budgets] for 2027', 'we cut the [budget] today'],
+    [newerNote.noteId, '[budget] again'],
+    [olderNote.noteId, 'New [budget]', 'Agenda [Budgets] for 2027', 'we cut the [budget] today'],
   ])
-  const { recordingId } = older
-  const page = { id: older.pageId, number: 1 }
+  const { recordingId } = olderNote
+  const page = { id: olderNote.pageId, number: 1 }
   expect(groups[2].matches).toMatchObject([
     { source: 'label', page, audioPosition: { recordingId, audioOffsetMs: LABEL_OFFSET_MS } },
     {
@@ -293,7 +293,7 @@ describe('properties', () => {
       fc.asyncProperty(fc.string({ unit, maxLength: 12 }), async (text) => {
         await renameNote(runtime, noteId, text)
         await findAllMatches(runtime, text)
-        const title = normalizeTitle(text)
+        const title = normalizeSingleLine(text)
         const matches = await findAllMatches(runtime, title)
         const shownTitles = matches.map(({ snippet }) => snippet.map((part) => part.text).join(''))
         expect(shownTitles).toEqual(parseQuery(title).length > 0 ? [title] : [])

@@ -44,13 +44,13 @@ export function useSearchResults(query: SearchQuery, isVisible: boolean): Search
 
   async function expandGroup({ id, matches, remainingKeys }: SearchGroup): Promise<void> {
     if (isPlaceholderData) return
-    const next = await readGroup(
+    const nextGroup = await readGroup(
       database,
       query,
       { id, entryKeys: remainingKeys },
       EXPANSION_MATCH_COUNT
     )
-    const expandedGroup = { ...next, matches: [...matches, ...next.matches] }
+    const expandedGroup = { ...nextGroup, matches: [...matches, ...nextGroup.matches] }
     const replaceGroup = (page: SearchPage): SearchPage => ({
       ...page,
       groups: page.groups.map((group) => (group.id === id ? expandedGroup : group)),

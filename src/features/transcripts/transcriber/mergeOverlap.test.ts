@@ -96,8 +96,8 @@ test('any recognizer output gives ordered words in contiguous segments', () => {
 test.each([
   ['at the midpoint if they share no word', 'a b c d', 40_500, 'w x y z', 40_500, 'a b y z'],
   ['at the midpoint if they share only an edge', 'a b c d', 40_500, 'a x y z', 40_500, 'a b y z'],
-  ['with words that only the earlier one heard', 'a b c d', 40_500, 'z', 46_000, 'a b c d z'],
-  ['with words that only the later one heard', 'a', 38_000, 'w x y z', 40_500, 'a w x y z'],
+  ['with words that only the earlier one recognized', 'a b c d', 40_500, 'z', 46_000, 'a b c d z'],
+  ['with words that only the later one recognized', 'a', 38_000, 'w x y z', 40_500, 'a w x y z'],
 ])('joins two chunks %s', (_name, earlierText, earlierMs, laterText, laterMs, expectedText) => {
   const words = mergeOverlap(
     createTimedWords(earlierText, { startMs: earlierMs, intervalMs: 1000 }),

@@ -1,5 +1,5 @@
 import { getWordSeparator, UNSPACED_CHARACTER_PATTERN } from '@/utils/joinWords'
-import { normalizeTitle } from '@/utils/normalizeTitle'
+import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { getComparisonKey } from './punctuation'
 
 /** One Chinese or Japanese character, or a run of other characters, with the space before it. */
@@ -9,7 +9,7 @@ const TOKEN_PATTERN = new RegExp(
 )
 
 function splitIntoTokens(text: string): string[] {
-  return normalizeTitle(text).match(TOKEN_PATTERN) ?? []
+  return normalizeSingleLine(text).match(TOKEN_PATTERN) ?? []
 }
 
 /** Returns the index pairs of a longest common subsequence, in order. */
@@ -78,6 +78,6 @@ export function alignCorrection(wordTexts: readonly string[], correctedText: str
   }
   // A word that only normalization has changed is not a correction.
   return removeImpliedSpaces(alignedTexts).map((text, index) =>
-    text === normalizeTitle(wordTexts[index]) ? wordTexts[index].trimStart() : text
+    text === normalizeSingleLine(wordTexts[index]) ? wordTexts[index].trimStart() : text
   )
 }

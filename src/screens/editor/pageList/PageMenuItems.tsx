@@ -13,14 +13,14 @@ export function PageMenuItems({ page, index }: { page: Page; index: number }): R
   const session = useNoteSession()
   const lastIndex = usePageList((state) => state.pages.length - 1)
   const moves = [
-    { name: 'moveToStart', icon: 'arrow-up-to-line', toIndex: 0, isOffered: index > 1 },
-    { name: 'moveUp', icon: 'arrow-up', toIndex: index - 1, isOffered: index > 0 },
-    { name: 'moveDown', icon: 'arrow-down', toIndex: index + 1, isOffered: index < lastIndex },
+    { name: 'moveToStart', icon: 'arrow-up-to-line', toIndex: 0, isAvailable: index > 1 },
+    { name: 'moveUp', icon: 'arrow-up', toIndex: index - 1, isAvailable: index > 0 },
+    { name: 'moveDown', icon: 'arrow-down', toIndex: index + 1, isAvailable: index < lastIndex },
     {
       name: 'moveToEnd',
       icon: 'arrow-down-to-line',
       toIndex: lastIndex,
-      isOffered: index < lastIndex - 1,
+      isAvailable: index < lastIndex - 1,
     },
   ] as const
 
@@ -38,7 +38,7 @@ export function PageMenuItems({ page, index }: { page: Page; index: number }): R
       />
       {lastIndex > 0 && <Divider />}
       {moves
-        .filter((move) => move.isOffered)
+        .filter((move) => move.isAvailable)
         .map(({ name, icon, toIndex }) => (
           <MenuItem
             key={name}

@@ -46,7 +46,7 @@ export function PlaybackControls({ width }: { width: number }): ReactElement {
           onPress={() => toggleReplay(session)}
         />
         <RecordingsMenu
-          foldedControls={
+          overflowControls={
             !hasSpeed && (
               <>
                 <SpeedPicker />

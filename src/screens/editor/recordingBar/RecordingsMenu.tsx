@@ -13,7 +13,11 @@ import { RecordingRow } from './RecordingRow'
 const MENU_WIDTH = 320
 
 /** Lists the note's recordings, below the controls that the bar has no room for. */
-export function RecordingsMenu({ foldedControls }: { foldedControls: ReactNode }): ReactElement {
+export function RecordingsMenu({
+  overflowControls,
+}: {
+  overflowControls: ReactNode
+}): ReactElement {
   const { t } = useTranslation()
   const { runtime, noteId } = useNoteSession()
   const recordings = useRecordings(noteId).data ?? []
@@ -32,8 +36,8 @@ export function RecordingsMenu({ foldedControls }: { foldedControls: ReactNode }
       <IconMenu icon="list-music" label={t('recording.list.title')} width={MENU_WIDTH}>
         {(closeMenu) => (
           <>
-            {foldedControls}
-            {foldedControls && <Divider />}
+            {overflowControls}
+            {overflowControls && <Divider />}
             {recordings.map((recording, index) => (
               <RecordingRow
                 key={recording.id}

@@ -18,9 +18,9 @@ export function useTimelineRecording(): TimelineRecording | null {
   const openId = useRecorderState(({ openRecording }) =>
     openRecording?.noteId === noteId ? openRecording.id : null
   )
-  const selected = recordings.find(({ id }) => id === selectedId) ?? recordings.at(-1)
-  if (openId !== null && (!isPaused || !selected || selected.id === openId)) {
+  const selectedRecording = recordings.find(({ id }) => id === selectedId) ?? recordings.at(-1)
+  if (openId !== null && (!isPaused || !selectedRecording || selectedRecording.id === openId)) {
     return { id: openId, durationMs: null }
   }
-  return selected ?? null
+  return selectedRecording ?? null
 }

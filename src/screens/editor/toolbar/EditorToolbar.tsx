@@ -12,7 +12,7 @@ import { NoteTitle } from '../NoteTitle'
 import type { Panels } from '../panels/usePanels'
 import { RecordingBar } from '../recordingBar/RecordingBar'
 import { RecordingBarFooter } from '../recordingBar/RecordingBarFooter'
-import type { FoldableItem, ToolbarLayout } from './getToolbarLayout'
+import type { OverflowItem, ToolbarLayout } from './getToolbarLayout'
 import { MoreMenu } from './MoreMenu'
 import { toolbarStyles } from './toolbarStyles'
 import { useToolbarActions } from './useToolbarActions'
@@ -25,12 +25,12 @@ interface EditorToolbarProps {
 
 export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): ReactElement {
   const { t } = useTranslation()
-  const { foldedItems, hasTitle, recordingBarPosition, recordingBarWidth } = layout
+  const { overflowItems, hasTitle, recordingBarPosition, recordingBarWidth } = layout
   const { runOperation, progressDialog } = useLongOperation()
   const actions = useToolbarActions(panels, runOperation)
-  const isVisible = (item: FoldableItem): boolean => !foldedItems.includes(item)
+  const isVisible = (item: OverflowItem): boolean => !overflowItems.includes(item)
 
-  function renderButton(item: FoldableItem): ReactElement | null {
+  function renderButton(item: OverflowItem): ReactElement | null {
     return isVisible(item) ? <IconButton {...actions[item]} /> : null
   }
 
@@ -61,7 +61,7 @@ export function EditorToolbar({ layout, panels, onBack }: EditorToolbarProps): R
           {renderButton('redo')}
           {renderButton(panels.rightPanelName)}
           <MoreMenu
-            foldedActions={foldedItems.map((item) => actions[item])}
+            overflowActions={overflowItems.map((item) => actions[item])}
             runOperation={runOperation}
           />
         </View>

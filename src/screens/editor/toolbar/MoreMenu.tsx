@@ -24,11 +24,11 @@ const MENU_WIDTH = 312
 
 interface MoreMenuProps {
   /** The toolbar buttons that do not fit. */
-  foldedActions: readonly ToolbarAction[]
+  overflowActions: readonly ToolbarAction[]
   runOperation: OperationRunner
 }
 
-export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactElement {
+export function MoreMenu({ overflowActions, runOperation }: MoreMenuProps): ReactElement {
   const { t } = useTranslation()
   const session = useNoteSession()
   const { runtime } = session
@@ -42,10 +42,10 @@ export function MoreMenu({ foldedActions, runOperation }: MoreMenuProps): ReactE
   return (
     <>
       <IconMenu icon="ellipsis" label={t('common.more')} width={MENU_WIDTH}>
-        {foldedActions.map((action) => (
+        {overflowActions.map((action) => (
           <MenuItem key={action.label} {...action} />
         ))}
-        {foldedActions.length > 0 && <Divider />}
+        {overflowActions.length > 0 && <Divider />}
         <MenuItem
           icon="text-cursor-input"
           label={t('library.renameNote')}

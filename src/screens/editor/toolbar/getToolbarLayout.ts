@@ -2,7 +2,7 @@ import { COMPACT_WIDTH_BREAKPOINT, MIN_TOUCH_TARGET, spacing } from '@/theme/tok
 import { clampNumber } from '@/utils/clampNumber'
 
 /** In the order of the More menu. An item is in the toolbar if at least `slotCount` of them fit. */
-const FOLDABLE_ITEMS = [
+const OVERFLOW_ITEMS = [
   { name: 'lasso', slotCount: 1 },
   { name: 'seek', slotCount: 2 },
   { name: 'redo', slotCount: 4 },
@@ -12,7 +12,7 @@ const FOLDABLE_ITEMS = [
   { name: 'transcript', slotCount: 5 },
 ] as const
 
-export type FoldableItem = (typeof FOLDABLE_ITEMS)[number]['name']
+export type OverflowItem = (typeof OVERFLOW_ITEMS)[number]['name']
 
 export const CARD_MARGIN = spacing.sm
 export const CARD_PADDING = spacing.xs
@@ -28,7 +28,7 @@ const MIN_TITLE_WIDTH = 120
 const RECORDING_BAR_WIDTH = { min: 250, max: 490, rowFraction: 0.37 }
 
 export interface ToolbarLayout {
-  foldedItems: readonly FoldableItem[]
+  overflowItems: readonly OverflowItem[]
   hasTitle: boolean
   /** Null while the bar is hidden. */
   recordingBarPosition: 'sharedRow' | 'ownRow' | null
@@ -46,17 +46,17 @@ export function getToolbarLayout(editorWidth: number, hasRecordingBar: boolean):
   const visibleCount = clampNumber(
     Math.floor(availableWidth / MIN_TOUCH_TARGET),
     0,
-    FOLDABLE_ITEMS.length
+    OVERFLOW_ITEMS.length
   )
-  const spareWidth = availableWidth - visibleCount * MIN_TOUCH_TARGET
-  const hasTitle = spareWidth >= MIN_TITLE_WIDTH
+  const remainingWidth = availableWidth - visibleCount * MIN_TOUCH_TARGET
+  const hasTitle = remainingWidth >= MIN_TITLE_WIDTH
   const position = isRowShared ? 'sharedRow' : 'ownRow'
   return {
-    foldedItems: FOLDABLE_ITEMS.filter((item) => item.slotCount > visibleCount).map(
+    overflowItems: OVERFLOW_ITEMS.filter((item) => item.slotCount > visibleCount).map(
       (item) => item.name
     ),
     hasTitle,
     recordingBarPosition: hasRecordingBar ? position : null,
-    recordingBarWidth: isRowShared ? reservedBarWidth + (hasTitle ? 0 : spareWidth) : rowWidth,
+    recordingBarWidth: isRowShared ? reservedBarWidth + (hasTitle ? 0 : remainingWidth) : rowWidth,
   }
 }

@@ -10,7 +10,7 @@ import { importDocument } from '@/workflows/importDocument'
 import { insertPicture } from '@/workflows/insertPicture'
 import type { PanelName } from '../panels/getPanelLayout'
 import type { Panels } from '../panels/usePanels'
-import type { FoldableItem } from './getToolbarLayout'
+import type { OverflowItem } from './getToolbarLayout'
 
 /** The props of either an `IconButton` or a `MenuItem`. */
 export interface ToolbarAction {
@@ -24,7 +24,7 @@ export interface ToolbarAction {
 export function useToolbarActions(
   panels: Panels,
   runOperation: OperationRunner
-): Record<FoldableItem | 'undo', ToolbarAction> {
+): Record<OverflowItem | 'undo', ToolbarAction> {
   const { t } = useTranslation()
   const session = useNoteSession()
   const { history } = session

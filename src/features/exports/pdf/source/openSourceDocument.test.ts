@@ -108,7 +108,7 @@ describe('exporting imported pages', () => {
     expect(await findSecrets(await exportDeck({ deletesSecondSlide: true }))).toEqual([])
   })
 
-  it('keeps nested resources, hidden layers, comments and the links that still lead somewhere', async () => {
+  it('keeps nested resources, hidden layers, comments and the links whose destinations remain', async () => {
     const [first, third] = await readPdfPages(await exportDeck({ deletesSecondSlide: true }))
 
     expect([first.text, third.text]).toEqual(['First', 'Third'])

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { normalizeTitle } from './normalizeTitle'
+import { normalizeSingleLine } from './normalizeSingleLine'
 
 test.each([
   ['\uFEFF a\r\n\tb\0c ', 'a b c'],
@@ -9,6 +9,6 @@ test.each([
   ['🎉'.repeat(9), '🎉'.repeat(8)],
   ['1234567 9', '1234567'],
   ['👩‍🔬', '👩‍🔬'],
-])('%j becomes %j', (text, expectedTitle) => {
-  expect(normalizeTitle(text, 8)).toBe(expectedTitle)
+])('%j becomes %j', (text, expectedLine) => {
+  expect(normalizeSingleLine(text, 8)).toBe(expectedLine)
 })

@@ -2,7 +2,7 @@ import { getIdeaKey } from '../model/createIdeaIndex'
 import type { PageContent } from '../model/createPageContent'
 import type { PageEdit } from '../model/PageEdit'
 
-function buildHandover(ideaKey: number, pages: readonly PageContent[]): PageEdit[] {
+function buildReassignment(ideaKey: number, pages: readonly PageContent[]): PageEdit[] {
   const candidates = pages.flatMap(({ pageId, listIdeaStrokes }) =>
     listIdeaStrokes(ideaKey).map((stroke) => ({ pageId, stroke }))
   )
@@ -25,7 +25,7 @@ function buildHandover(ideaKey: number, pages: readonly PageContent[]): PageEdit
 }
 
 /** For each idea whose first stroke `appliedEdits` erased, makes its earliest remaining stroke the start. */
-export function buildIdeaHandovers(
+export function buildIdeaReassignments(
   appliedEdits: readonly PageEdit[],
   pages: readonly PageContent[]
 ): PageEdit[] {
@@ -35,5 +35,7 @@ export function buildIdeaHandovers(
     )
   const ideaKeys = new Set(listStartKeys('removed'))
   for (const ideaKey of listStartKeys('added')) ideaKeys.delete(ideaKey)
-  return [...ideaKeys].flatMap((ideaKey) => (ideaKey === null ? [] : buildHandover(ideaKey, pages)))
+  return [...ideaKeys].flatMap((ideaKey) =>
+    ideaKey === null ? [] : buildReassignment(ideaKey, pages)
+  )
 }
