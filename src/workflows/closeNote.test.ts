@@ -4,6 +4,7 @@ import { createSlideDeck } from '../../test/fixtures/createPdf'
 import { createPicture } from '../../test/fixtures/createPicture'
 import { createTestSession } from '../../test/support/createTestRuntime'
 import { dumpLibrary } from '../../test/support/dumpLibrary'
+import { listNotices } from '../../test/support/listNotices'
 import { getPages, importPdfBytes } from '../../test/support/noteEditing'
 import { closeNote } from './closeNote'
 import { deleteLoadedPage } from './deleteLoadedPage'
@@ -30,5 +31,5 @@ test.each([
 
   expect(await dumpLibrary(services)).toEqual(expectedLibrary)
   expect(services.fileStore.listAllPaths()).toEqual(expectedPaths)
-  expect(runtime.notices.store.getState().notices).toEqual([])
+  expect(listNotices(runtime)).toEqual([])
 })

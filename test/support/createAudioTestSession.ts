@@ -8,6 +8,7 @@ import { getSettings } from '@/features/settings/stores/settings'
 import { getPageLayout } from '@/ink/layout/pageLayout'
 import { bindAudioToNote } from '@/workflows/bindAudioToNote'
 import { createTestSession } from './createTestRuntime'
+import { listNotices } from './listNotices'
 
 const STROKE_DURATION_MS = 200
 
@@ -53,7 +54,6 @@ export async function createAudioTestSession() {
       await advanceTime(0)
     },
     listRecordings: () => listRecordings(runtime, session.noteId),
-    listNoticeMessages: () =>
-      runtime.notices.store.getState().notices.map(({ message }) => message),
+    listNoticeMessages: () => listNotices(runtime).map(({ message }) => message),
   }
 }

@@ -3,6 +3,7 @@ import { addPage } from '@/features/pages/commands/editPageList'
 import { createPageContent } from '@/ink/model/createPageContent'
 import { createInkHarness } from './createInkHarness'
 import { createTestSession } from './createTestRuntime'
+import { listNotices } from './listNotices'
 
 /** Opens a new note with `pageCount` loaded pages. */
 export async function createInkTestSession(pageCount = 1) {
@@ -22,7 +23,7 @@ export async function createInkTestSession(pageCount = 1) {
     services,
     session,
     ink,
-    getNotices: () => runtime.notices.store.getState().notices,
+    getNotices: () => listNotices(runtime),
     /** Resolves to the items of every page, as a relaunch would load them. */
     async readStoredPages() {
       await runtime.database.flushWrites()

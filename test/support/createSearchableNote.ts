@@ -1,11 +1,8 @@
-import {
-  buildLabelIndexStatements,
-  buildPageIndexStatements,
-} from '@/database/search/indexStatements'
+import { buildPageIndexStatements } from '@/database/search/indexStatements'
 import { createNote } from '@/features/notes/api/createNote'
 import { renameNote } from '@/features/notes/api/renameNote'
 import { listPages } from '@/features/pages/api/listPages'
-import { createUuid } from '@/utils/uuid'
+import { createTestLabel } from './createTestLabel'
 import { createTestRecording } from './createTestRecording'
 import { createTestTranscript } from './createTestTranscript'
 
@@ -40,18 +37,12 @@ export async function createSearchableNote(
     ])
   }
   if (label) {
-    const id = database.allocateId('idea_labels')
-    await database.commitBatch([
-      database.query.insertInto('idea_labels').values({
-        id,
-        uuid: createUuid(),
-        recording_id: recordingId,
-        page_id: pageId,
-        audio_offset_ms: LABEL_OFFSET_MS,
-        text: label,
-      }),
-      ...buildLabelIndexStatements(id, label),
-    ])
+    await createTestLabel(runtime, {
+      recordingId,
+      pageId,
+      audioOffsetMs: LABEL_OFFSET_MS,
+      text: label,
+    })
   }
   return { noteId, pageId, recordingId }
 }

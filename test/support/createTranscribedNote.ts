@@ -1,11 +1,10 @@
-import { buildLabelIndexStatements } from '@/database/search/indexStatements'
 import { createNote } from '@/features/notes/api/createNote'
 import { renameNote } from '@/features/notes/api/renameNote'
 import { listPages } from '@/features/pages/api/listPages'
 import type { TimedWord, TranscriptFailureReason } from '@/features/transcripts/types'
 import type { Runtime } from '@/runtime/Runtime'
 import type { TranscriptState } from '@/types/entities'
-import { createUuid } from '@/utils/uuid'
+import { createTestLabel } from './createTestLabel'
 import { createTestRecording } from './createTestRecording'
 import { createTestTranscript } from './createTestTranscript'
 
@@ -43,28 +42,14 @@ export async function createTranscribedNote(
       transcript_state: 'done',
     })
     await createTestTranscript(runtime, recordingId, words)
-    const labelStatements = labels.flatMap(({ text, audioOffsetMs }) => {
-      const id = database.allocateId('idea_labels')
-      const row = {
-        id,
-        uuid: createUuid(),
-        recording_id: recordingId,
-        page_id: page.id,
-        audio_offset_ms: audioOffsetMs,
-        text,
-      }
-      return [
-        database.query.insertInto('idea_labels').values(row),
-        ...buildLabelIndexStatements(id, text),
-      ]
-    })
+    for (const label of labels) {
+      await createTestLabel(runtime, { ...label, recordingId, pageId: page.id })
+    }
     const stateUpdate = database.query
       .updateTable('recordings')
       .set({ transcript_state: transcriptState, transcript_failure_reason: failureReason })
       .where('id', '=', recordingId)
-    await database.commitBatch([...labelStatements, stateUpdate], {
-      topics: ['ideas', 'recordings', 'search', 'transcripts'],
-    })
+    await database.commitBatch([stateUpdate], { topics: ['recordings', 'transcripts'] })
   }
   return noteId
 }

@@ -59,12 +59,10 @@ test('fuzzed manifests and chunks give safe values or a BackupError', async () =
       fc.property(
         createMutationArbitrary(await services.fileStore.readText(`temporary/${entry}`)),
         (text) => {
-          const cells = (parseOrReject(() => decodeChunk(table, text, ids)) ?? []).flatMap(
-            Object.entries
-          )
-          return cells.every(
-            ([column, value]) => !column.endsWith('_id') || [null, 7, 8, 9].includes(value)
-          )
+          const rows = parseOrReject(() => decodeChunk(table, text, ids)) ?? []
+          return rows
+            .flatMap(Object.entries)
+            .every(([column, value]) => !column.endsWith('_id') || [null, 7, 8, 9].includes(value))
         }
       ),
       { seed: 3, numRuns: Math.ceil(runCount / chunks.length) }

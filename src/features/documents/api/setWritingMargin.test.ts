@@ -4,6 +4,7 @@ import { addPage } from '@/features/pages/commands/editPageList'
 import { StorageFullError } from '@/services/StorageFullError'
 import { createSlideDeck } from '../../../../test/fixtures/createPdf'
 import { createTestSession } from '../../../../test/support/createTestRuntime'
+import { listNotices } from '../../../../test/support/listNotices'
 import {
   addPictureToPage,
   drawOnPage,
@@ -41,7 +42,7 @@ describe('setWritingMargin', () => {
     await setWritingMargin(session, false)
 
     expect(await readMarginWidths(session)).toEqual([0, 288, 288])
-    expect(runtime.notices.store.getState().notices).toMatchObject([
+    expect(listNotices(runtime)).toMatchObject([
       { message: 'The margin stays on 2 pages, where it has notes.' },
     ])
     session.history.undoCommand()

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest'
 import { createStatement } from '@/database/statements'
 import { createSlideDeck } from '../../../../test/fixtures/createPdf'
 import { createTestRuntime, createTestSession } from '../../../../test/support/createTestRuntime'
+import { listNotices } from '../../../../test/support/listNotices'
 import { importPdfBytes } from '../../../../test/support/noteEditing'
 import { getPdfTextIndexer, INDEX_BATCH_PAGE_COUNT } from './pdfTextIndexer'
 
@@ -62,7 +63,7 @@ describe('PDF text indexer', () => {
     services.pdfRenderer.canExtractText = false
     await getPdfTextIndexer(runtime).resumeIndexing()
     expect(await findPageNumbers(services, 'slide')).toEqual([])
-    expect(runtime.notices.store.getState().notices).toEqual([])
+    expect(listNotices(runtime)).toEqual([])
 
     services.pdfRenderer.canExtractText = true
     await getPdfTextIndexer((await createTestRuntime(services)).runtime).resumeIndexing()
@@ -78,7 +79,7 @@ describe('PDF text indexer', () => {
     await getPdfTextIndexer(runtime).resumeIndexing()
 
     expect(await findPageNumbers(services, 'slide')).toEqual([1, 3])
-    expect(runtime.notices.store.getState().notices).toMatchObject([{ tone: 'warning' }])
+    expect(listNotices(runtime)).toMatchObject([{ tone: 'warning' }])
   })
 
   it('indexes pages that were removed during extraction once a redo restores them', async () => {

@@ -8,6 +8,7 @@ import { generateInkDocument } from '../../../../test/fixtures/generateHandwriti
 import { createInkHarness } from '../../../../test/support/createInkHarness'
 import { createInkTestSession } from '../../../../test/support/createInkTestSession'
 import { createTestRuntime } from '../../../../test/support/createTestRuntime'
+import { listNotices } from '../../../../test/support/listNotices'
 import { getPageContents, MAX_IDLE_PAGE_COUNT } from './pageContents'
 
 /** The page has not started loading. */
@@ -140,9 +141,7 @@ describe('loading', () => {
         ? Promise.reject(new Error('disk I/O error'))
         : executeStatement(statement)
     await expect(ink.loadPages()).rejects.toThrow('disk I/O error')
-    expect(runtime.notices.store.getState().notices).toMatchObject([
-      { message: "Couldn't load this page" },
-    ])
+    expect(listNotices(runtime)).toMatchObject([{ message: "Couldn't load this page" }])
     services.sqlDatabase.executeStatement = executeStatement
     expect((await ink.loadPages())[0].strokes).toHaveLength(1500)
   })
@@ -166,8 +165,6 @@ describe('loading', () => {
     expect(countReadableStrokes(await loadStrokesAfterRelaunch(context))).toBe(27)
     ink.dragTool('eraser', [0, 40, 820, 40], { zoom: 0.2 })
     expect(ink.getStrokes()).toEqual([])
-    expect(runtime.notices.store.getState().notices.filter(({ tone }) => tone === 'error')).toEqual(
-      []
-    )
+    expect(listNotices(runtime).filter(({ tone }) => tone === 'error')).toEqual([])
   })
 })

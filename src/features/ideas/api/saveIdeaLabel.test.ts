@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 import { getToolController } from '@/features/drawing/stores/toolController'
 import { StorageFullError } from '@/services/StorageFullError'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
+import { listNotices } from '../../../../test/support/listNotices'
 import { getLabelEditor } from '../stores/labelEditor'
 import { listIdeas } from './listIdeas'
 import { saveIdeaLabel } from './saveIdeaLabel'
@@ -58,7 +59,7 @@ test('adding, editing, removing and restoring a label keep the search index cons
   expect(await listIdeas()).toMatchObject([{ label: null, audioOffsetMs: 2000 }])
   expect(await listIndexedLabels()).toEqual([])
 
-  runtime.notices.store.getState().notices[0].action.onPress()
+  listNotices(runtime)[0].action.onPress()
   await advanceTime(0)
   expect(await listIdeas()).toMatchObject([{ label: '"Hiring" \\ plan 🙂' }])
   expect(await listIndexedLabels()).toHaveLength(1)

@@ -1,6 +1,5 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { buildLabelIndexStatements } from '@/database/search/indexStatements'
 import { createStatement } from '@/database/statements'
 import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
 import { getPdfTextIndexer } from '@/features/documents/stores/pdfTextIndexer'
@@ -9,8 +8,10 @@ import { addPageChangeEvent } from '@/features/recordings/api/pageChangeEvents'
 import { closeNote } from '@/workflows/closeNote'
 import { deleteLoadedPage } from '@/workflows/deleteLoadedPage'
 import { createSlideDeck } from '../../../../test/fixtures/createPdf'
+import { createTestLabel } from '../../../../test/support/createTestLabel'
 import { createTestRecording } from '../../../../test/support/createTestRecording'
 import { createTestSession } from '../../../../test/support/createTestRuntime'
+import { listNotices } from '../../../../test/support/listNotices'
 import {
   addPictureToPage,
   drawOnPage,
@@ -38,20 +39,8 @@ async function countMatches(session, token) {
   return (await queryRows(session, `SELECT 1 FROM search_index('${token}')`)).length
 }
 
-function addLabel({ runtime: { database } }, pageId, recordingId) {
-  const id = database.allocateId('idea_labels')
-  const row = {
-    id,
-    uuid: '',
-    recording_id: recordingId,
-    page_id: pageId,
-    audio_offset_ms: 5,
-    text: 'budget',
-  }
-  return database.commitBatch([
-    database.query.insertInto('idea_labels').values(row),
-    ...buildLabelIndexStatements(id, row.text),
-  ])
+function addLabel({ runtime }, pageId, recordingId) {
+  return createTestLabel(runtime, { recordingId, pageId, audioOffsetMs: 5, text: 'budget' })
 }
 
 /** A note whose only page is a slide with a row in every table that depends on pages. */
@@ -171,7 +160,7 @@ describe('page list edits', () => {
           await queryRows(session, `SELECT 1 FROM strokes WHERE page_id = ${id}`)
         ).toHaveLength(strokeCount)
       }
-      expect(runtime.notices.store.getState().notices).toEqual([])
+      expect(listNotices(runtime)).toEqual([])
     }
 
     await fc.assert(

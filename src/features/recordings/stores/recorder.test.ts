@@ -3,6 +3,7 @@ import { getSettings } from '@/features/settings/stores/settings'
 import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { createTestRecording } from '../../../../test/support/createTestRecording'
+import { listNotices } from '../../../../test/support/listNotices'
 import { listPageChangeEvents } from '../api/pageChangeEvents'
 import { MAX_RECORDING_COUNT, MAX_RECORDING_DURATION_MS } from '../utils/recordingLimits'
 import { STALL_TIMEOUT_MS } from './createCaptureMonitor'
@@ -128,7 +129,7 @@ describe('refusals', () => {
     services.permissionManager.promptAnswer = 'denied'
     await recordAudio(1000)
 
-    const [notice] = runtime.notices.store.getState().notices
+    const [notice] = listNotices(runtime)
     expect(notice.message).toBe('Microphone access is off — enable in Settings')
     expect(await listRecordings()).toEqual([])
     expect(getMicrophoneAccess(runtime).store.getState().isDenied).toBe(true)

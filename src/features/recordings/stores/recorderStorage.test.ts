@@ -5,6 +5,7 @@ import { runStartupRecovery } from '@/workflows/runStartupRecovery'
 import { waitForDuration } from '../../../../dev/utils/waitForDuration'
 import { createAudioTestSession } from '../../../../test/support/createAudioTestSession'
 import { createTestRuntime } from '../../../../test/support/createTestRuntime'
+import { listNotices } from '../../../../test/support/listNotices'
 import { FILE_GROWTH_TIMEOUT_MS } from '../utils/createStorageMonitor'
 import { MIN_FREE_BYTE_COUNT } from '../utils/recordingLimits'
 import { getRecorder } from './recorder'
@@ -100,9 +101,7 @@ describe('launch recovery', () => {
       const [recording] = await audio.listRecordings()
       expect(recording).toMatchObject({ state: 'finished', failureReason: 'terminated' })
       expect(recording.durationMs).toBeGreaterThanOrEqual(9500)
-      expect(runtime.notices.store.getState().notices).toMatchObject([
-        { message: 'Recording recovered' },
-      ])
+      expect(listNotices(runtime)).toMatchObject([{ message: 'Recording recovered' }])
       await getPlayer(runtime).playFrom({ recordingId: recording.id, audioOffsetMs: 0 })
       await audio.advanceTime(9500)
       expect(getPlayer(runtime).getPositionMs()).toBe(9500)
@@ -132,7 +131,7 @@ describe('launch recovery', () => {
 
     expect(await audio.listRecordings()).toEqual([])
     expect(await audio.services.fileStore.listFiles('assets')).toEqual([])
-    expect(runtime.notices.store.getState().notices).toEqual([])
+    expect(listNotices(runtime)).toEqual([])
   })
 
   test.each([0, 1, 2, 3, 4])(

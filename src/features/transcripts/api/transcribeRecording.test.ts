@@ -4,6 +4,7 @@ import { deleteRecording } from '@/workflows/deleteRecording'
 import { createInkHarness } from '../../../../test/support/createInkHarness'
 import { createTestRecording } from '../../../../test/support/createTestRecording'
 import { createTestSession } from '../../../../test/support/createTestRuntime'
+import { listNotices } from '../../../../test/support/listNotices'
 import { getTranscriptionQueue } from '../stores/transcriptionQueue'
 import { transcribeRecording } from './transcribeRecording'
 
@@ -28,7 +29,7 @@ test('drops a chunk that arrives after its recording was deleted, and saves late
     await query.selectFrom('search_entries').select('tokens').where('tokens', '!=', '').execute()
   ).toEqual([])
   expect(await query.selectFrom('strokes').select('id').execute()).toHaveLength(1)
-  expect(runtime.notices.store.getState().notices).toEqual([])
+  expect(listNotices(runtime)).toEqual([])
 })
 
 test('deleting a recording cancels its recognition request', async () => {

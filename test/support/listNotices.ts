@@ -1,0 +1,3 @@
+export function listNotices({ notices }) {
+  return notices.store.getState().notices
+}
