@@ -1,5 +1,17 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises'
 import path from 'node:path'
+import type { Plugin } from 'vite'
+
+/** Vite otherwise compresses about 15 MB of scripts and WebAssembly again for each page load. */
+const identityEncodingPlugin: Plugin = {
+  name: 'inkcue:identity-encoding',
+  configurePreviewServer(server) {
+    server.middlewares.use((request, _response, next) => {
+      request.headers['accept-encoding'] = 'identity'
+      next()
+    })
+  },
+}
 
 /** Builds the preview into its own directory and serves it on a free port, so runs never collide. */
 export async function startPreviewServer({ isMinified = true } = {}) {
@@ -14,6 +26,7 @@ export async function startPreviewServer({ isMinified = true } = {}) {
     logLevel: 'error' as const,
     build: { outDir: outputDirectory, minify: isMinified },
     preview: { port: 0 },
+    plugins: [identityEncodingPlugin],
   }
   try {
     await build(config)
