@@ -12,6 +12,10 @@ export default defineConfig({
     // No module holds state, so test files can share one module graph.
     isolate: false,
     testTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
+    slowTestThreshold: 5000,
+    // SQLite logs each statement that a test makes fail.
+    silent: 'passed-only',
     deps: {
       optimizer: {
         ssr: {

@@ -34,9 +34,7 @@ describe('opening and closing a note', () => {
   it('saves the last page while the note is still open', async () => {
     const { runtime, session } = await createTestSession()
     addPage(session, 'grid')
-    await expect
-      .poll(() => getNote(runtime, session.noteId), { timeout: 30_000 })
-      .toMatchObject({ lastPageIndex: 1 })
+    await expect.poll(() => getNote(runtime, session.noteId)).toMatchObject({ lastPageIndex: 1 })
   })
 
   it('shows the edits that still wait on a full disk, and saves them once there is space', async () => {
