@@ -123,9 +123,7 @@ test('notebooks are created, renamed, reordered by menu and by drag, and deleted
 
   const { x, y, height } = await notebooks.first().boundingBox()
   await page.mouse.move(x + 60, y + height / 2)
-  await page.mouse.down()
-  // The long press that starts a drag.
-  await page.waitForTimeout(700)
+  await app.startLongPress()
   await page.mouse.move(x + 60, y + 1.8 * height, { steps: 8 })
   await page.mouse.up()
   await expect(notebooks).toHaveText([/My notes/, /Meetings/])

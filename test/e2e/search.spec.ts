@@ -1,5 +1,6 @@
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
+import { waitForElapsedSeconds } from './support/recorderDriver'
 
 test('searching for a spoken word opens the note at the time it was said', async ({
   app,
@@ -7,7 +8,7 @@ test('searching for a spoken word opens the note at the time it was said', async
 }) => {
   await app.createNote()
   await app.getButton('Record').click()
-  await expect(page.getByText('0:06', { exact: true })).toBeVisible({ timeout: 20_000 })
+  await waitForElapsedSeconds(app, 6)
   await app.getButton('Stop').click()
   await app.getButton('Back').click()
 

@@ -3,6 +3,7 @@ import type { AppDriver } from './support/createAppDriver'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
 import { CURRENT_WORD_SELECTOR, observeHighlights } from './support/observeHighlights'
+import { waitForElapsedSeconds } from './support/recorderDriver'
 
 const HIGHLIGHT_TOLERANCE_MS = 300
 
@@ -30,7 +31,7 @@ test('a finished recording is transcribed, and the highlight matches the audio',
   await app.createNote()
   await app.getButton('Record').click()
   await expect(page.getByText('Recording in progress')).toBeVisible()
-  await expect(page.getByText(/^0:(0[5-9]|[1-5]\d)$/).first()).toBeVisible({ timeout: 30_000 })
+  await waitForElapsedSeconds(app, 5)
   await app.getButton('Stop').click()
   await expect(getWord(app, 'budget')).toBeVisible()
   expect(await app.queryDatabase('SELECT transcript_state FROM recordings')).toEqual([

@@ -4,6 +4,8 @@ import type { DeviceConditions } from '../../../dev/device/createSimulatedDevice
 import type { PreviewOptions } from '../../../dev/device/parsePreviewOptions'
 import { TEST_PASSCODE } from '../../../dev/device/testPasscode'
 
+const LONG_PRESS_DURATION_MS = 700
+
 /** In points from the top left corner of `page-canvas`. */
 export interface PenPoint {
   x: number
@@ -71,6 +73,15 @@ export async function createAppDriver(page: Page, previewUrl: string) {
       // Awaiting each move would cost one frame each. Sent together, they arrive coalesced and in order.
       await Promise.all(points.slice(1).map((point) => dispatchPenEvent('mouseMoved', point)))
       await dispatchPenEvent('mouseReleased', points.at(-1))
+    },
+    /** Holds the mouse button down until a row of a `DraggableList` can be dragged. */
+    async startLongPress() {
+      await page.mouse.down()
+      // A timer in the page fires after the app's shorter ones, however busy its thread is.
+      await page.evaluate(
+        (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+        LONG_PRESS_DURATION_MS
+      )
     },
     queryDatabase: (sql: string, parameters: (string | number | null)[] = []) =>
       page.evaluate((query) => window.inkcueDev.queryDatabase(query.sql, query.parameters), {
