@@ -23,6 +23,7 @@ async function expectUnchangedByLock(app, locator) {
     await expect(screen).toHaveCSS('opacity', '0')
     await expect(screen).toHaveAttribute('aria-hidden', 'true')
   }
+  await expect(locator).toBeHidden()
   expect(await getBounds()).toEqual(expectedBounds)
   await app.enterPasscode()
   await expect(locator).toBeVisible()

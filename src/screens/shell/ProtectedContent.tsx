@@ -22,7 +22,10 @@ export function ProtectedContent({ children }: { children: ReactNode }): ReactEl
   )
 }
 
+// A browser can still find and copy transparent text, so it needs `visibility`, which native views ignore.
+const hiddenStyle = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as const
+
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: hiddenStyle,
 })
