@@ -4,6 +4,7 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkPaint,
   type SkSurface,
 } from '@shopify/react-native-skia'
 import type { InkTool } from '@/types/entities'
@@ -11,6 +12,7 @@ import type { Bounds } from '@/types/geometry'
 import { doBoundsIntersect, expandBounds, mergeBounds } from '../geometry/bounds'
 import { compareZOrder, type Stroke } from '../model/pageItems'
 import type { InkChange, InkSource } from '../rendering/createFilteredInk'
+import { compositeInk } from '../rendering/highlighterTint'
 import { INK_BLEND_MODES, INK_LAYERS } from '../rendering/inkPaint'
 import { paintStrokes } from '../rendering/paintStrokes'
 import {
@@ -173,10 +175,12 @@ export function applyInkChange(tiles: readonly InkTile[], { removed, added }: In
   }
 }
 
+/** `isPlainPaper` omits the highlighter's tint pass, which only changes a dark background. */
 export function drawInkPatches(
   canvas: SkCanvas,
   patches: readonly TilePatch<InkTile>[],
-  tool: InkTool
+  tool: InkTool,
+  isPlainPaper = false
 ): void {
   drawWithPaint((paint) => {
     paint.setAntiAlias(false)
@@ -184,7 +188,11 @@ export function drawInkPatches(
     for (const { tile, bounds } of patches) {
       const image = tile.images[tool]
       const area = intersectBounds(bounds, tile.paintedBounds[tool] ?? bounds)
-      if (image && area) drawTilePatch(canvas, image, tile, area, paint)
+      if (!image || !area) continue
+      const drawPass = (passPaint: SkPaint): void =>
+        drawTilePatch(canvas, image, tile, area, passPaint)
+      if (isPlainPaper) drawPass(paint)
+      else compositeInk(tool, paint, drawPass)
     }
   })
 }

@@ -7,6 +7,7 @@ import type { PageContent } from '@/ink/model/createPageContent'
 import { compareZOrder, type ImageItem, type Stroke } from '@/ink/model/pageItems'
 import { drawImageItem } from '@/ink/rendering/drawImageItem'
 import { drawPaper, getPageBounds } from '@/ink/rendering/drawPaper'
+import { paintHighlighterTint } from '@/ink/rendering/highlighterTint'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
 import { paintStrokes } from '@/ink/rendering/paintStrokes'
 import {
@@ -77,6 +78,7 @@ function* paintDraft(
     const strokes = content
       .findStrokes(expandBounds(bounds, ANTI_ALIASING_PIXELS / scale))
       .sort(compareZOrder)
+    yield* paintHighlighterTint(canvas, strokes, scale)
     for (const tool of INK_LAYERS) {
       const layerStrokes = strokes.filter((stroke) => stroke.tool === tool)
       yield* paintStrokes(canvas, layerStrokes, scale)
