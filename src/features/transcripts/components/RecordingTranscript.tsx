@@ -32,6 +32,8 @@ export function RecordingTranscript({
   const statusQuery = useTranscriptStatus(recording.id)
   const tracker = useWordTracker(recording.id)
   const openRecordingId = useRecorderState((state) => state.openRecording?.id)
+  // The row of a recording that is starting exists before `openRecording` does.
+  const isStarting = useRecorderState(({ status }) => status === 'starting')
   const isOtherJobActive = useStore(
     getTranscriptionQueue(runtime).store,
     ({ activeRecordingId }) => activeRecordingId !== null && activeRecordingId !== recording.id
@@ -51,7 +53,8 @@ export function RecordingTranscript({
   const status = statusQuery.data
   if (!status) return <TranscriptFallback query={statusQuery} />
   const displayState = getDisplayState(status, {
-    isCapturing: openRecordingId === recording.id,
+    isCapturing:
+      openRecordingId === recording.id || (isStarting && recording.state === 'recording'),
     isQueueBusy: openRecordingId !== undefined || isOtherJobActive,
   })
   const hasText = status.segmentCount > 0
