@@ -18,6 +18,7 @@ const OUT_OF_RANGE_VALUES = {
     failure_reason: 'constructor',
     language: '../en',
     transcript_failure_reason: 'unknown',
+    transcript_checkpoint: '{"nextStartMs":0}',
   },
   strokes: { color: 'red', width: 1e6, audio_offset_ms: -1, z_order: 2 ** 53, max_x: 1e15 },
   image_items: { x: 1e300, w: -1, audio_offset_ms: 1e12 },

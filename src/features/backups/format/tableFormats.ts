@@ -8,6 +8,7 @@ import {
   createPatternRule,
   createRangeRule,
   isAudioOffset,
+  isCheckpoint,
   isCoordinate,
   isFlag,
   isLength,
@@ -57,7 +58,7 @@ export const TABLE_FORMATS = {
       recognizerError: true,
       cancelledByUser: true,
     }),
-    transcript_checkpoint: isText,
+    transcript_checkpoint: isCheckpoint,
   },
   strokes: {
     uuid: 'bytes',

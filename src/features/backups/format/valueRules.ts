@@ -1,4 +1,5 @@
 import { MAX_SEGMENT_COUNT } from '@/database/search/entryIds'
+import { parseCheckpoint } from '@/features/transcripts/transcriber/checkpoint'
 
 /**
  * Tests a JSON value other than null. Limits are wider than anything that the app writes: refusing
@@ -35,3 +36,13 @@ export const isLength = createRangeRule(0, MAX_COORDINATE)
 export const isPageDimension = createRangeRule(1, MAX_COORDINATE)
 /** A larger index would take the search entry id of another recording. */
 export const isSegmentIndex = createRangeRule(0, MAX_SEGMENT_COUNT - 1)
+
+/** The transcript panel and the Export sheet cannot open a recording whose checkpoint does not parse. */
+export function isCheckpoint(value: unknown): boolean {
+  try {
+    parseCheckpoint(String(value))
+    return typeof value === 'string'
+  } catch {
+    return false
+  }
+}
