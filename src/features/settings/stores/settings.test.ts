@@ -35,6 +35,8 @@ test.each([
   [['fr-CA'], 'fr-CA'],
   [['fr-BE', 'en-GB'], 'fr-FR'],
   [['zh-Hant-TW'], 'zh-TW'],
+  [['zh-Hant-HK'], 'zh-TW'],
+  [['zh-Hans-SG'], 'zh-CN'],
   [['is-IS', 'de'], 'de-DE'],
   [['is-IS'], 'en-US'],
 ])('system languages %j select the transcription language %s', (languageTags, expectedTag) => {

@@ -3,6 +3,8 @@ export interface TranscriptionLanguage {
   tag: string
   /** In the language itself, so it needs no translation. */
   name: string
+  /** ISO 15924, for a language that has several scripts. */
+  script?: string
 }
 
 /** The first entry of a language is its default region. */
@@ -27,8 +29,8 @@ export const TRANSCRIPTION_LANGUAGES: readonly TranscriptionLanguage[] = [
   { tag: 'ar-SA', name: 'العربية' },
   { tag: 'he-IL', name: 'עברית' },
   { tag: 'hi-IN', name: 'हिन्दी' },
-  { tag: 'zh-CN', name: '中文（简体）' },
-  { tag: 'zh-TW', name: '中文（繁體）' },
+  { tag: 'zh-CN', name: '中文（简体）', script: 'Hans' },
+  { tag: 'zh-TW', name: '中文（繁體）', script: 'Hant' },
   { tag: 'ja-JP', name: '日本語' },
   { tag: 'ko-KR', name: '한국어' },
 ]
@@ -37,14 +39,17 @@ export function getLanguageName(tag: string): string {
   return TRANSCRIPTION_LANGUAGES.find((language) => language.tag === tag)?.name ?? tag
 }
 
-/** Matches the user's `languageTags` in order, by language and region, then by language alone. */
+/** Matches the user's `languageTags` in order, by language and script or region, then by language alone. */
 export function findDefaultLanguage(languageTags: readonly string[]): string {
   for (const languageTag of languageTags) {
     const [languageCode, ...subtags] = languageTag.split('-')
     const candidates = TRANSCRIPTION_LANGUAGES.filter(({ tag }) =>
       tag.startsWith(`${languageCode}-`)
     )
-    const match = candidates.find(({ tag }) => subtags.includes(tag.split('-')[1])) ?? candidates[0]
+    const match =
+      candidates.find(({ script }) => script && subtags.includes(script)) ??
+      candidates.find(({ tag }) => subtags.includes(tag.split('-')[1])) ??
+      candidates[0]
     if (match) return match.tag
   }
   return TRANSCRIPTION_LANGUAGES[0].tag
