@@ -18,6 +18,8 @@ export function createFakeSqlDatabase(disk = createFakeDisk()) {
     },
     /** Returns the bytes of the database file, free pages included. */
     exportFile: () => sqlite.capi.sqlite3_js_db_export(handle),
+    /** Runs several statements, such as a dump. */
+    executeScript: (sql) => void handle.exec(sql),
     closeConnection: () => handle.close(),
   }
 }
