@@ -39,9 +39,7 @@ describe('PDF text indexer', () => {
     const { runtime, services, session } = await createTestSession()
     await getPdfTextIndexer(runtime).resumeIndexing()
     await importPdfBytes(session, await createSlideDeck(3))
-    await expect
-      .poll(() => findPageNumbers(services, '"slide 2"'), { timeout: 30_000 })
-      .toEqual([2])
+    await expect.poll(() => findPageNumbers(services, '"slide 2"')).toEqual([2])
   })
 
   it('resumes after a relaunch at the first batch that was not committed', async () => {
@@ -90,6 +88,6 @@ describe('PDF text indexer', () => {
 
     interceptExtraction(services)
     session.history.redoCommand()
-    await expect.poll(() => findPageNumbers(services, 'slide'), { timeout: 30_000 }).toEqual([1, 2])
+    await expect.poll(() => findPageNumbers(services, 'slide')).toEqual([1, 2])
   })
 })

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest'
+import { expect, test } from 'vitest'
 import { createFakeServices } from '../../../../test/fakes/createFakeServices'
 import { createTestRuntime } from '../../../../test/support/createTestRuntime'
 import { listNotices } from '../../../../test/support/listNotices'
@@ -10,7 +10,7 @@ test('a change on a full disk shows "Storage full" and leaves the stored setting
   await getSettings(runtime).saveSettings({ isLeftHanded: true })
   services.disk.isFull = true
   getSettings(runtime).updateSettings({ librarySort: 'title' })
-  await vi.waitFor(() => expect(listNotices(runtime)).toMatchObject([{ message: 'Storage full' }]))
+  await expect.poll(() => listNotices(runtime)).toMatchObject([{ message: 'Storage full' }])
 
   const relaunch = await createTestRuntime(services)
   expect(getSettings(relaunch.runtime).store.getState()).toMatchObject({

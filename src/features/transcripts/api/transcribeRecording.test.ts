@@ -38,9 +38,9 @@ test('deleting a recording cancels its recognition request', async () => {
   const cancelRequest = vi.spyOn(recognizer, 'cancelRequest')
   const queue = getTranscriptionQueue(runtime)
   const recordingId = await createTestRecording(runtime, session.noteId)
-  await vi.waitUntil(() => recognizer.requests.length > 0)
+  await expect.poll(() => recognizer.requests).not.toEqual([])
 
   await deleteRecording(runtime, recordingId)
-  await vi.waitUntil(() => queue.store.getState().activeRecordingId === null)
+  await expect.poll(() => queue.store.getState().activeRecordingId).toBeNull()
   expect(cancelRequest.mock.calls).toEqual(recognizer.requests.map(({ requestId }) => [requestId]))
 })
