@@ -3,6 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { classifyStorageFailure } from '@/database/classifyStorageFailure'
 import { CancellationError } from '@/utils/cancellation'
 
+export interface NoticeAction {
+  label: string
+  onPress: () => void
+}
+
 export interface NoticeContent {
   /** `info` disappears by itself; the others stay until they are dismissed. */
   tone: 'info' | 'warning' | 'error'
@@ -10,7 +15,7 @@ export interface NoticeContent {
   message: string
   /** A second, translated line, such as the cause or the next step. */
   detail?: string
-  action?: { label: string; onPress: () => void }
+  action?: NoticeAction
   /** Never displayed. */
   cause?: unknown
 }

@@ -9,3 +9,15 @@ export function createTemporaryPath(): FilePath {
 export function deleteTemporaryPath(fileStore: FileStore, path: FilePath): Promise<void> {
   return fileStore.deletePath(path).catch(() => undefined)
 }
+
+export async function runInTemporaryDirectory<Result>(
+  fileStore: FileStore,
+  operation: (directory: FilePath) => Promise<Result>
+): Promise<Result> {
+  const directory = createTemporaryPath()
+  try {
+    return await operation(directory)
+  } finally {
+    await deleteTemporaryPath(fileStore, directory)
+  }
+}

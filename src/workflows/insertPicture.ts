@@ -1,7 +1,6 @@
 import { getViewport } from '@/features/canvas/stores/viewport'
 import { addPicture } from '@/features/drawing/api/addPicture'
 import { InvalidPictureError, storePicture } from '@/features/drawing/api/storePicture'
-import { getLock } from '@/features/lock/stores/lock'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
 import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
 import { getPageList } from '@/features/pages/stores/pageList'
@@ -9,8 +8,10 @@ import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import { convertToPagePoint, getFrameBounds, getPageFrame } from '@/ink/layout/pageFrames'
 import type { PageFrame } from '@/ink/layout/pageLayout'
 import { convertToDocumentPoint } from '@/ink/layout/viewportGeometry'
+import { createSystemSettingsAction } from '@/runtime/createSystemSettingsAction'
 import type { FilePath } from '@/services/FileStore'
 import type { Bounds } from '@/types/geometry'
+import { pickFile } from './pickFile'
 import { runExclusivePicker } from './runExclusivePicker'
 
 /** In screen points. If less of the page is visible, the picture goes to the page's centre. */
@@ -39,7 +40,6 @@ async function insertPickedFile(
   const { runtime } = session
   const pageList = getPageList(session)
   try {
-    await getLock(runtime).waitUntilUnlocked()
     const picture = await storePicture(runtime.services, path)
     if (!isSessionOpen(session))
       return await runtime.services.fileStore.deletePath(picture.filePath)
@@ -56,21 +56,18 @@ async function insertPickedFile(
 }
 
 async function pickAndInsertPicture(session: NoteSession): Promise<void> {
-  const { services, notices, i18n } = session.runtime
+  const { runtime } = session
+  const { notices, i18n } = runtime
   const { currentPageId } = getPageList(session).store.getState()
   try {
-    const result = await services.filePicker.pickFile('picture')
+    const result = await pickFile(runtime, 'picture')
     if (result.status === 'picked') await insertPickedFile(session, result.path, currentPageId)
     if (result.status === 'permissionDenied') {
       notices.showNotice({
         tone: 'warning',
         message: i18n.t('drawing.picture.permissionDenied'),
         detail: i18n.t('drawing.picture.permissionDetail'),
-        action: {
-          label: i18n.t('drawing.picture.openSettings'),
-          onPress: () =>
-            void services.permissionManager.openSystemSettings().catch(notices.reportError),
-        },
+        action: createSystemSettingsAction(runtime),
       })
     }
   } catch (cause) {

@@ -218,21 +218,21 @@ test('too little space is refused before a backup or a restore writes anything',
 
 test.each(['cancelled', 'killed'])(
   'a restore that is %s during its last note leaves nothing',
-  async (ending) => {
+  async (termination) => {
     const bytes = await saveBackup((await createLibrary()).runtime)
     const { runtime, services } = await createTestRuntime()
     const emptyDump = await dumpLibrary(services)
     function endRestore({ title, fraction, controller }) {
       if (title !== 'Restoring…' || fraction < 0.8) return
-      if (ending === 'cancelled') return controller.abort()
+      if (termination === 'cancelled') return controller.abort()
       services.disk.beforeWrite = () => {
         throw new Error('The process was killed')
       }
     }
     await expect(restoreFromBytes(runtime, bytes, { onProgress: endRestore })).rejects.toThrow(
-      ending
+      termination
     )
-    if (ending === 'killed') {
+    if (termination === 'killed') {
       services.disk.beforeWrite = () => {}
       expect((await dumpLibrary(services)).notes).toHaveLength(2)
       await runStartupRecovery((await createTestRuntime(services)).runtime)

@@ -1,11 +1,11 @@
 import { extractBackup, type RestorePrompts } from '@/features/backups/api/extractBackup'
 import { importBackup, type RestoreSummary } from '@/features/backups/api/importBackup'
-import { runInTemporaryDirectory } from '@/features/backups/api/workspace'
 import { reportMissingAssets } from '@/features/backups/utils/reportMissingAssets'
 import { getPdfTextIndexer } from '@/features/documents/stores/pdfTextIndexer'
-import { getLock } from '@/features/lock/stores/lock'
 import type { Runtime } from '@/runtime/Runtime'
+import { runInTemporaryDirectory } from '@/services/temporaryFiles'
 import { CancellationError } from '@/utils/cancellation'
+import { pickFile } from './pickFile'
 import { rollBackRestore } from './rollBackRestore'
 
 /** Asks for a backup file and adds its notes to the library, all or none. */
@@ -13,12 +13,11 @@ export async function restoreBackup(
   runtime: Runtime,
   prompts: RestorePrompts
 ): Promise<RestoreSummary> {
-  const { filePicker, fileStore } = runtime.services
-  const pickResult = await filePicker.pickFile('backup')
+  const { fileStore } = runtime.services
+  const pickResult = await pickFile(runtime, 'backup')
   if (pickResult.status === 'cancelled') throw new CancellationError()
   if (pickResult.status !== 'picked')
     throw new Error(`pickFile returned status ${pickResult.status}`)
-  await getLock(runtime).waitUntilUnlocked()
 
   return runInTemporaryDirectory(fileStore, async (directory) => {
     const backup = await extractBackup(runtime, pickResult.path, directory, prompts).finally(() =>

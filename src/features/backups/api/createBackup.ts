@@ -6,13 +6,13 @@ import { getRecorder } from '@/features/recordings/stores/recorder'
 import { getSettings } from '@/features/settings/stores/settings'
 import type { Runtime } from '@/runtime/Runtime'
 import type { ArchiveRequest } from '@/services/Archiver'
+import { runInTemporaryDirectory } from '@/services/temporaryFiles'
 import { scaleProgress } from '@/utils/cancellation'
 import type { OperationRunner } from '@/utils/OperationRunner'
-import { BackupError } from '../BackupError'
 import type { Manifest } from '../format/manifest'
 import { reportMissingAssets } from '../utils/reportMissingAssets'
+import { requireFreeSpace, requireIdleRecorder } from './preconditions'
 import { readNoteContent } from './readNoteContent'
-import { requireFreeSpace, runInTemporaryDirectory } from './workspace'
 import { writeBackupEntries } from './writeBackupEntries'
 
 /** The share of the progress bar for writing entries. The rest is for compressing and encrypting them. */
@@ -22,13 +22,6 @@ interface BackupRequest {
   /** Null selects the whole library. */
   noteId: number | null
   password: string | null
-}
-
-/** The snapshot would hold back the recorder's writes, and an open recording has no complete file. */
-export function requireIdleRecorder(runtime: Runtime): void {
-  const { status } = getRecorder(runtime).store.getState()
-  if (status !== 'idle')
-    throw new BackupError({ reason: 'recordingOpen' }, `The recorder has status ${status}`)
 }
 
 async function writeArchive(

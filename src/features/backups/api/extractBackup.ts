@@ -4,7 +4,7 @@ import { CancellationError } from '@/utils/cancellation'
 import type { OperationRunner } from '@/utils/OperationRunner'
 import { BackupError, createDamageError } from '../BackupError'
 import { MANIFEST_ENTRY, parseManifest, type Manifest } from '../format/manifest'
-import { requireFreeSpace } from './workspace'
+import { requireFreeSpace } from './preconditions'
 
 export interface RestorePrompts {
   runOperation: OperationRunner

@@ -1,6 +1,7 @@
 import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath } from '@/services/FileStore'
 import { scaleProgress, throwIfAborted, type OperationOptions } from '@/utils/cancellation'
+import { getFileExtension } from '@/utils/pathSegments'
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -59,7 +60,7 @@ export async function writeBackupEntries(
       await (byteSize === null
         ? fileStore.writeText(path, '')
         : fileStore.copyFile(file_path, path))
-      const extension = file_path.slice(file_path.lastIndexOf('.') + 1)
+      const extension = getFileExtension(file_path)
       assets.push({ entry, kind, extension, byte_size: byteSize ?? 0, created_at })
     }
     for (const { table, readChunk } of content.chunks) {

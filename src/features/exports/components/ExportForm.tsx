@@ -8,8 +8,8 @@ import { NoticeBox } from '@/components/NoticeBox'
 import { ProgressBar } from '@/components/ProgressBar'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { SwitchRow } from '@/components/SwitchRow'
+import { describeFailure } from '@/i18n/describeFailure'
 import { useRuntime } from '@/runtime/useRuntime'
-import { StorageFullError } from '@/services/StorageFullError'
 import { createThemedStyles } from '@/theme/createThemedStyles'
 import { radii, spacing } from '@/theme/tokens'
 import { exportAudio } from '../api/exportAudio'
@@ -130,10 +130,7 @@ export function ExportForm({ source, recording, onClose }: ExportFormProps): Rea
           />
         )}
         {error !== null && (
-          <NoticeBox
-            tone="error"
-            message={t(error instanceof StorageFullError ? 'common.storageFull' : 'exports.failed')}
-          />
+          <NoticeBox tone="error" message={describeFailure(error, t, t('exports.failed'))} />
         )}
         {document && hasContent && isIncomplete && <NoticeBox message={t('exports.incomplete')} />}
         <View style={styles.contentFrame}>

@@ -1,5 +1,6 @@
 import type { PDFObject, PDFRef } from '@cantoo/pdf-lib'
 import { getPageContents } from '@/features/drawing/stores/pageContents'
+import { getWritableWidth } from '@/ink/layout/pageLayout'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import type { Runtime } from '@/runtime/Runtime'
 import type { Page } from '@/types/entities'
@@ -67,7 +68,7 @@ export function createPageWriter(
     const { strokes, images } = (await getPageContents(runtime).loadPage(page.id)).listItems()
     const view: PageView = background ?? { cropBox: [0, 0, page.width, page.height], rotation: 0 }
     const matrix = getPageMatrix(page, view)
-    const mediaBox = transformBox([0, 0, page.width + page.marginWidth, page.height], matrix)
+    const mediaBox = transformBox([0, 0, getWritableWidth(page), page.height], matrix)
 
     const xObjects: Record<string, PDFObject | undefined> = { background: background?.form }
     let backgroundOperators = background ? '/background Do\n' : ''

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { getLock } from '@/features/lock/stores/lock'
+import { createSystemSettingsAction } from '@/runtime/createSystemSettingsAction'
 import type { Runtime } from '@/runtime/Runtime'
 import type { PermissionStatus } from '@/services/PermissionManager'
 import { memoizeByScope } from '@/utils/memoizeByScope'
@@ -23,10 +24,7 @@ export const getMicrophoneAccess = memoizeByScope((runtime: Runtime) => {
     showRecorderNotice(runtime, {
       tone: 'warning',
       message: i18n.t('recording.microphoneDenied'),
-      action: {
-        label: i18n.t('recording.openSystemSettings'),
-        onPress: () => void permissionManager.openSystemSettings().catch(notices.reportError),
-      },
+      action: createSystemSettingsAction(runtime),
     })
   }
 

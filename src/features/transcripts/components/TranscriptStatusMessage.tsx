@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState'
 import type { IconName } from '@/components/Icon'
 import { NoticeBox } from '@/components/NoticeBox'
 import { getLanguageName } from '@/features/settings/utils/transcriptionLanguages'
+import { createSystemSettingsAction } from '@/runtime/createSystemSettingsAction'
 import { useRuntime } from '@/runtime/useRuntime'
 import { spacing } from '@/theme/tokens'
 import type { TranscriptStatus } from '../api/getTranscriptStatus'
@@ -42,7 +43,7 @@ export function TranscriptStatusMessage({
 }: TranscriptStatusMessageProps): ReactElement {
   const { t } = useTranslation()
   const runtime = useRuntime()
-  const { appLifecycle, permissionManager } = runtime.services
+  const { appLifecycle } = runtime.services
   const queue = getTranscriptionQueue(runtime)
   const { icon, actionNames } = PRESENTATIONS[displayState]
   const title = t(`transcript.status.${displayState}.title`)
@@ -58,10 +59,7 @@ export function TranscriptStatusMessage({
     skip: { label: t('transcript.skip'), onPress: () => void queue.skipFailedChunk(recordingId) },
     continue: { label: t('transcript.continue'), onPress: retryTranscription },
     changeLanguage: { label: t('transcript.changeLanguage'), onPress: onChangeLanguage },
-    openSettings: {
-      label: t('recording.openSystemSettings'),
-      onPress: () => permissionManager.openSystemSettings().catch(runtime.notices.reportError),
-    },
+    openSettings: createSystemSettingsAction(runtime),
   }
   const hasText = status.segmentCount > 0
   const progress = (displayState === 'running' || displayState === 'waiting') && (

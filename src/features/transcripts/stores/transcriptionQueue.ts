@@ -89,7 +89,7 @@ export const getTranscriptionQueue = memoizeByScope((runtime: Runtime) => {
     if (activeJob?.recording.id === recordingId) activeJob.controller.abort()
     await database
       .commitBatch(statements, { mode: 'once', topics: TRANSCRIPT_STATE_TOPICS })
-      .catch((error) => notices.reportError(error, i18n.t('common.saveFailed')))
+      .catch(notices.reportSaveError)
     pendingChangeCount--
     updateQueue()
   }
