@@ -36,10 +36,10 @@ function alignWords(expectedWords: ScoredWord[], actualWords: ScoredWord[]) {
         row.push({ ...diagonal, matches: [...diagonal.matches, [expectedWord, actualWord]] })
         continue
       }
-      const [best] = [diagonal, previousRow[index + 1], row[index]].sort(
+      const [cheapestAlignment] = [diagonal, previousRow[index + 1], row[index]].sort(
         (left, right) => left.errorCount - right.errorCount
       )
-      row.push({ ...best, errorCount: best.errorCount + 1 })
+      row.push({ ...cheapestAlignment, errorCount: cheapestAlignment.errorCount + 1 })
     }
   }
   return row.at(-1)

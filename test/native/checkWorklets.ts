@@ -14,9 +14,9 @@ const UI_THREAD_PACKAGE =
 const UI_THREAD_GLOBAL =
   /^(performance\.now|(request|cancel)AnimationFrame|(set|clear)(Timeout|Interval)|queueMicrotask)$/
 
-function visitNodes(node: ts.Node, visit: (node: ts.Node) => void): void {
-  visit(node)
-  node.forEachChild((child) => visitNodes(child, visit))
+function visitNodes(node: ts.Node, visitNode: (node: ts.Node) => void): void {
+  visitNode(node)
+  node.forEachChild((child) => visitNodes(child, visitNode))
 }
 
 function hasWorkletDirective(node: ts.Node): boolean {
