@@ -24,12 +24,11 @@ async function reopenNote(app) {
 }
 
 /** Leaves the mouse button down. */
-async function startDrag(locator, { deltaX = 0, deltaY = 0, delayMs = 0 }) {
-  const page = locator.page()
+async function startDrag(app, locator, { deltaX = 0, deltaY = 0, isLongPress = false }) {
+  const { page } = app
   await locator.hover()
   const { x, y, width, height } = await locator.boundingBox()
-  await page.mouse.down()
-  await page.waitForTimeout(delayMs)
+  await (isLongPress ? app.startLongPress() : page.mouse.down())
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 4 })
 }
 
@@ -76,11 +75,13 @@ test('a note remembers its title and a transcript panel dragged to 400 pt', asyn
   await app.getButton('Show transcript').click()
   const panel = page.getByTestId('transcript-panel')
 
-  await startDrag(page.getByRole('slider', { name: 'Transcript panel width' }), { deltaX: -100 })
+  await startDrag(app, page.getByRole('slider', { name: 'Transcript panel width' }), {
+    deltaX: -100,
+  })
   await pollWidth(panel).toBe(400)
   await pollColumn(app, 'SELECT transcript_width FROM notes').toEqual([300])
   await page.mouse.up()
-  await startDrag(page.getByRole('slider', { name: 'Page list width' }), { deltaX: 400 })
+  await startDrag(app, page.getByRole('slider', { name: 'Page list width' }), { deltaX: 400 })
   await page.mouse.up()
   await pollColumn(app, 'SELECT page_list_width, transcript_width FROM notes').toEqual([400, 400])
   expect(await findAccessibilityViolations(page)).toEqual([])
@@ -98,7 +99,7 @@ test('pages can be dragged, added and deleted, and each edit can be undone', asy
   await openDeck(app, 3)
   const pollOrder = () => pollColumn(app, 'SELECT pdf_page_number FROM pages ORDER BY page_index')
 
-  await startDrag(app.getButton('Page 1'), { deltaY: 250, delayMs: 800 })
+  await startDrag(app, app.getButton('Page 1'), { deltaY: 250, isLongPress: true })
   await page.mouse.up()
   await pollOrder().toEqual([2, 3, 1])
   await app.getButton('Add page').click()
