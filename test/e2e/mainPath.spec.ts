@@ -41,6 +41,7 @@ test('writing, recording, transcribing and searching make no network request and
     await expect
       .poll(() => app.queryDatabase('SELECT state, transcript_state FROM recordings'))
       .toEqual([{ state: 'finished', transcript_state: 'done' }])
+    await expect(page.getByTestId('transcript-panel')).toContainText('review the budget')
   })
 
   await test.step('reload', async () => {

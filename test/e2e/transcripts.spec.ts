@@ -30,6 +30,7 @@ test('a finished recording is transcribed, and the highlight matches the audio',
 }) => {
   await app.createNote()
   await app.getButton('Record').click()
+  await app.getButton('Show transcript').click()
   await expect(page.getByText('Recording in progress')).toBeVisible()
   await waitForElapsedSeconds(app, 5)
   await app.getButton('Stop').click()
