@@ -22,8 +22,8 @@ interface InkPass {
 
 /** In paint order. They match the passes of the screen. */
 export const INK_PASSES: readonly InkPass[] = [
-  { tool: 'highlighter', blendMode: 'Lighten', channelOffset: TINT_CHANNEL_OFFSET },
   { tool: 'highlighter', blendMode: 'Darken', channelOffset: 0 },
+  { tool: 'highlighter', blendMode: 'Lighten', channelOffset: TINT_CHANNEL_OFFSET },
   { tool: 'pen', blendMode: 'Normal', channelOffset: 0 },
 ]
 
