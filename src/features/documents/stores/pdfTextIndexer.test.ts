@@ -90,4 +90,16 @@ describe('PDF text indexer', () => {
     session.history.redoCommand()
     await expect.poll(() => findPageNumbers(services, 'slide')).toEqual([1, 2])
   })
+
+  it('replaces private-use characters with a space', async () => {
+    const { runtime, services } = await createSessionWithDeck(1)
+    services.pdfRenderer.extractPageText = async () => 'R =\uF8EE\uF8EFθ'
+    await getPdfTextIndexer(runtime).resumeIndexing()
+    const rows = await runtime.database.query
+      .selectFrom('pages')
+      .select('pdf_text')
+      .where('pdf_page_number', '=', 1)
+      .execute()
+    expect(rows).toEqual([{ pdf_text: 'R = θ' }])
+  })
 })

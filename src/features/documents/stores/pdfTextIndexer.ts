@@ -7,6 +7,9 @@ import { memoizeByScope } from '@/utils/memoizeByScope'
 /** Pages in one batch. An interrupted batch is extracted again at the next launch. */
 export const INDEX_BATCH_PAGE_COUNT = 20
 
+/** Private-use and replacement characters, which a PDF yields for bullets and large brackets. The app's fonts lack them. */
+const UNMAPPED_GLYPHS = /[\uE000-\uF8FF\uFFFD]+/g
+
 interface UnindexedPage {
   id: number
   filePath: string
@@ -35,7 +38,8 @@ export const getPdfTextIndexer = memoizeByScope((runtime: Runtime) => {
   /** An unreadable page counts as having no text, so that it does not block the pages after it. */
   async function extractText({ filePath, pageNumber }: UnindexedPage): Promise<string | null> {
     try {
-      return await services.pdfRenderer.extractPageText(filePath, pageNumber - 1)
+      const text = await services.pdfRenderer.extractPageText(filePath, pageNumber - 1)
+      return text && text.replace(UNMAPPED_GLYPHS, ' ')
     } catch (cause) {
       const isDeleted = (await services.fileStore.getByteSize(filePath)) === null
       if (!isDeleted) {

@@ -302,3 +302,15 @@ describe('properties', () => {
     )
   })
 })
+
+test('a note starts with 12 matches if no other note matches, and otherwise with 3', async () => {
+  const { runtime } = await createTestRuntime()
+  const transcript = Array.from({ length: 15 }, (_, index) =>
+    createTimedWords('the budget', { startMs: index * 5000 })
+  )
+  for (const expectedCounts of [[12], [3, 3]]) {
+    await createSearchableNote(runtime, { transcript })
+    const { groups } = await searchLibrary(runtime.database, parseQuery('budget'))
+    expect(groups.map((group) => group.matches.length)).toEqual(expectedCounts)
+  }
+})

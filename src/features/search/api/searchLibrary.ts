@@ -9,6 +9,8 @@ import { readGroup } from './readGroup'
 
 const PAGE_GROUP_COUNT = 5
 const INITIAL_GROUP_MATCH_COUNT = 3
+/** The initial count when only one note matches. */
+const SINGLE_NOTE_MATCH_COUNT = 12
 
 export interface SearchPage {
   groups: SearchGroup[]
@@ -34,23 +36,28 @@ export async function searchLibrary(
   if (query.length === 0) return { groups, nextCursor: null }
   const matchQuery = buildMatchQuery(query)
 
-  async function appendGroup(candidates: CandidateGroup): Promise<void> {
+  async function appendGroup(candidates: CandidateGroup, initialCount: number): Promise<void> {
     throwIfAborted(signal)
-    const matchCount = Math.max(INITIAL_GROUP_MATCH_COUNT, matchCounts?.get(candidates.id) ?? 0)
+    const matchCount = Math.max(initialCount, matchCounts?.get(candidates.id) ?? 0)
     const group = await readGroup(database, query, candidates, matchCount)
     if (group.matches.length > 0) groups.push(group)
   }
 
   if (cursor === null) {
     const [titles] = await listGroupCandidates(database, matchQuery, TITLE_GROUP_ID)
-    if (titles) await appendGroup(titles)
+    if (titles) await appendGroup(titles, INITIAL_GROUP_MATCH_COUNT)
   }
   let nextCursor = cursor ?? MAX_GROUP_ID
   for (;;) {
     const notes = await listNoteCandidates(database, matchQuery, nextCursor)
+    const isSingleNote =
+      nextCursor === MAX_GROUP_ID && notes.isExhaustive && notes.groups.length === 1
     for (const candidates of notes.groups) {
       if (groups.length === PAGE_GROUP_COUNT) return { groups, nextCursor }
-      await appendGroup(candidates)
+      await appendGroup(
+        candidates,
+        isSingleNote ? SINGLE_NOTE_MATCH_COUNT : INITIAL_GROUP_MATCH_COUNT
+      )
       nextCursor = candidates.id - 1
     }
     if (notes.isExhaustive) return { groups, nextCursor: null }
