@@ -7,6 +7,7 @@ import { SwitchRow } from '@/components/SwitchRow'
 import { useBackup } from '@/features/backups/hooks/useBackup'
 import { setWritingMargin } from '@/features/documents/api/setWritingMargin'
 import { hasWritingMargin } from '@/features/documents/utils/writingMargin'
+import { ExportSheet } from '@/features/exports/components/ExportSheet'
 import { exportPdf } from '@/features/exports/pdf/exportPdf'
 import { RenameNoteDialog } from '@/features/notes/components/RenameNoteDialog'
 import { getNoteLayout } from '@/features/notes/session/noteLayout'
@@ -17,6 +18,7 @@ import { useSetting } from '@/features/settings/hooks/useSetting'
 import { getSettings } from '@/features/settings/stores/settings'
 import { isFingerDrawingEnabled } from '@/features/settings/utils/settingsSchema'
 import type { OperationRunner } from '@/utils/OperationRunner'
+import { useTimelineRecording } from '../recordingBar/useTimelineRecording'
 import { useHasRecordingBar } from './useHasRecordingBar'
 import type { ToolbarAction } from './useToolbarActions'
 
@@ -37,6 +39,8 @@ export function MoreMenu({ overflowActions, runOperation }: MoreMenuProps): Reac
   const hasFingerDrawing = useSetting(isFingerDrawingEnabled)
   const pages = usePageList((state) => state.pages)
   const [isRenaming, setIsRenaming] = useState(false)
+  const recording = useTimelineRecording()
+  const [exportedRecordingId, setExportedRecordingId] = useState<number | null>(null)
   const { startBackup, backupDialog } = useBackup(session.noteId)
 
   return (
@@ -83,9 +87,22 @@ export function MoreMenu({ overflowActions, runOperation }: MoreMenuProps): Reac
           label={t('editor.export.label')}
           onPress={() => exportPdf(session, runOperation)}
         />
+        {recording && recording.durationMs !== null && (
+          <MenuItem
+            icon="captions"
+            label={t('exports.menuLabel')}
+            onPress={() => setExportedRecordingId(recording.id)}
+          />
+        )}
         <MenuItem icon="archive" label={t('backup.backUpNote')} onPress={startBackup} />
       </IconMenu>
       {isRenaming && <RenameNoteDialog note={note} onClose={() => setIsRenaming(false)} />}
+      {exportedRecordingId !== null && (
+        <ExportSheet
+          recordingId={exportedRecordingId}
+          onClose={() => setExportedRecordingId(null)}
+        />
+      )}
       {backupDialog}
     </>
   )
