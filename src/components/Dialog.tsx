@@ -8,6 +8,9 @@ import { Backdrop } from './modal/Backdrop'
 import { ModalLayer } from './modal/ModalLayer'
 import { Typography } from './Typography'
 
+/** At the default text size. */
+const MAX_HEIGHT = 660
+
 interface DialogProps {
   /** Defaults to true, for a dialog that is mounted only while it is open. */
   isVisible?: boolean
@@ -47,6 +50,7 @@ export function Dialog({
             styles.card,
             {
               maxWidth: maxWidth * fontScale,
+              maxHeight: MAX_HEIGHT * fontScale,
               marginTop: insets.top + spacing.lg,
               marginBottom: insets.bottom + spacing.lg,
             },

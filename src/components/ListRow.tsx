@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.row,
   },
-  text: { flex: 1 },
+  // Keeps a right-to-left title, such as a language name, above the start of its caption.
+  text: { flex: 1, alignItems: 'flex-start' },
 })

@@ -47,7 +47,7 @@ export function Sidebar({ width, onOpenSettings, ...listProps }: SidebarProps): 
       <SidebarRow
         icon="layout-grid"
         title={t('library.allNotes')}
-        noteCount={notebooks?.reduce((count, notebook) => count + notebook.noteCount, 0) ?? 0}
+        noteCount={notebooks?.reduce((count, notebook) => count + notebook.noteCount, 0)}
         isSelected={listProps.selectedNotebookId === null}
         onPress={() => listProps.onSelectNotebook(null)}
       />

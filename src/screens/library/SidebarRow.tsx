@@ -11,7 +11,8 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens'
 interface SidebarRowProps {
   icon: IconName
   title: string
-  noteCount: number
+  /** Undefined until the notebooks have loaded. */
+  noteCount?: number
   isSelected: boolean
   menu?: ReactNode
   onPress: () => void
@@ -32,7 +33,11 @@ export function SidebarRow({
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable
-        aria-label={`${title}, ${t('library.noteCount', { count: noteCount })}`}
+        aria-label={
+          noteCount === undefined
+            ? title
+            : `${title}, ${t('library.noteCount', { count: noteCount })}`
+        }
         isSelected={isSelected}
         style={styles.button}
         delayLongPress={DRAG_DELAY_MS}
