@@ -151,7 +151,7 @@ export function createPageView(
       const { patches, gaps } = inkLayer.getCoverage(region, scale)
       return (canvas, layer) => {
         if (layer === 'highlighter') drawBackground(canvas, region, scale, gaps)
-        drawInkPatches(canvas, patches, layer)
+        drawInkPatches(canvas, patches, layer, !page.pdf && content.images.length === 0)
       }
     },
     dispose() {
