@@ -11,6 +11,8 @@ export default defineConfig({
     setupFiles: ['test/support/loadCanvasKit.ts', 'test/support/installAnimationFrames.ts'],
     // No module holds state, so test files can share one module graph.
     isolate: false,
+    // The default is one worker on 2 cores, and in a container it can exceed the CPU quota.
+    maxWorkers: 2,
     testTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
     slowTestThreshold: 5000,
