@@ -1,5 +1,6 @@
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
+import { CURRENT_WORD_SELECTOR } from './support/observeHighlights'
 import { waitForElapsedSeconds } from './support/recorderDriver'
 
 test('searching for a spoken word opens the note at the time it was said', async ({
@@ -18,7 +19,9 @@ test('searching for a spoken word opens the note at the time it was said', async
   await expect(result).toHaveText(/budget.*Page 1.*0:04$/)
   await expect(result.getByTestId('search-highlight')).toHaveText('budget')
   await result.click()
-  await expect(page.getByTestId('playback-position')).toHaveText(/^0:04/)
+  // Without retries, since the first render must already show the position.
+  expect(await page.getByTestId('playback-position').textContent()).toBe('0:04')
+  await expect(page.locator(CURRENT_WORD_SELECTOR)).toHaveText('budget')
 
   // The Export sheet outlives its panel, which a narrow window collapses.
   await app.getButton('Export').click()

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { getPlayer } from '@/features/playback/stores/player'
 import { prefetchRecordings } from '@/features/recordings/api/listRecordings'
 import type { EditorParams } from '@/navigation/types'
 import { useRuntime } from '@/runtime/useRuntime'
@@ -21,6 +22,8 @@ export function useOpenNote(params: EditorParams): OpenNote {
   const startOpening = useEffectEvent(async () => {
     // Recordings decide the toolbar's height and the open panels, so the page is laid out only once.
     await prefetchRecordings(runtime, params.noteId)
+    // The first render then shows the requested recording and time, not the latest recording at 0:00.
+    if (params.audioPosition) await getPlayer(runtime).seekTo(params.audioPosition)
     return openNote(runtime, params)
   })
 
