@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react'
-import type { OperationRunner } from '@/utils/OperationRunner'
+import type { OperationRunner } from '@/utils/longOperation'
 import { waitForModalDismissal } from './modal/createModalStack'
 import { ProgressDialog } from './ProgressDialog'
 

@@ -1,4 +1,4 @@
-import type { OperationOptions } from '@/utils/cancellation'
+import type { OperationOptions } from '@/utils/longOperation'
 import type { FilePath } from './FileStore'
 
 export interface ArchiveRequest extends OperationOptions {

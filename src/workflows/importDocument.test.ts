@@ -148,7 +148,7 @@ describe('importDocument', () => {
 
   it('adds nothing and shows no error after a cancellation', async () => {
     const context = await createTestSession()
-    const runOperation = createOperationRunner((_fraction, cancel) => cancel())
+    const runOperation = createOperationRunner(({ controller }) => controller.abort())
     await importPdfBytes(context.session, await createSlideDeck(2), runOperation)
     await expectNothingImported(context, [])
   })

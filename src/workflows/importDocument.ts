@@ -3,11 +3,11 @@ import {
   InvalidDocumentError,
   MAX_IMPORT_PAGE_COUNT,
 } from '@/features/documents/api/readPdfPageSizes'
-import { getLock } from '@/features/lock/stores/lock'
 import { getNote } from '@/features/notes/api/getNote'
 import { renameNote } from '@/features/notes/api/renameNote'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
-import type { OperationRunner } from '@/utils/OperationRunner'
+import type { OperationRunner } from '@/utils/longOperation'
+import { pickFile } from './pickFile'
 import { runExclusivePicker } from './runExclusivePicker'
 
 async function setDefaultTitle({ runtime, noteId }: NoteSession, fileName: string): Promise<void> {
@@ -29,11 +29,10 @@ async function pickAndImportDocument(
   }
 
   try {
-    const file = await services.filePicker.pickFile('pdf')
+    const file = await pickFile(runtime, 'pdf')
     if (file.status === 'permissionDenied') showFailure(file.status)
     if (file.status !== 'picked') return
     try {
-      await getLock(runtime).waitUntilUnlocked()
       await runOperation(i18n.t('editor.import.progress'), (options) =>
         importPdf(session, file.path, options)
       )

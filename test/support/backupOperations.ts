@@ -1,22 +1,13 @@
 import { createBackup } from '@/features/backups/api/createBackup'
 import { restoreBackup } from '@/workflows/restoreBackup'
-
-function createRunner(onProgress) {
-  return (title, operation) => {
-    const controller = new AbortController()
-    return operation({
-      signal: controller.signal,
-      onProgress: (fraction) => onProgress?.({ title, fraction, controller }),
-    })
-  }
-}
+import { createOperationRunner } from './noteEditing'
 
 /** Returns the bytes that the fake file picker was asked to save. */
 export async function saveBackup(
   runtime,
   { noteId = null, password = null, onProgress = undefined } = {}
 ) {
-  await createBackup(runtime, { noteId, password }, createRunner(onProgress))
+  await createBackup(runtime, { noteId, password }, createOperationRunner(onProgress))
   return runtime.services.filePicker.savedFiles.pop()?.bytes
 }
 
@@ -24,7 +15,7 @@ export async function saveBackup(
 export function restoreFromBytes(runtime, bytes, { passwords = [], onProgress = undefined } = {}) {
   runtime.services.filePicker.nextFile = { fileName: 'backup.zip', bytes }
   return restoreBackup(runtime, {
-    runOperation: createRunner(onProgress),
+    runOperation: createOperationRunner(onProgress),
     requestPassword: async () => passwords.shift() ?? null,
   })
 }

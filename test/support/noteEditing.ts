@@ -9,13 +9,13 @@ import { getPageLayout } from '@/ink/layout/pageLayout'
 import { NO_ITEMS } from '@/ink/model/pageItems'
 import { importDocument } from '@/workflows/importDocument'
 
-/** An `OperationRunner` without a dialog. `onProgress` receives the fraction and a function that cancels. */
-export function createOperationRunner(onProgress = (_fraction: number, _cancel: () => void) => {}) {
-  return (_title, operation) => {
+/** An `OperationRunner` without a dialog. `onProgress` receives `{ title, fraction, controller }`. */
+export function createOperationRunner(onProgress?) {
+  return (title, operation) => {
     const controller = new AbortController()
     return operation({
       signal: controller.signal,
-      onProgress: (fraction) => onProgress(fraction, () => controller.abort()),
+      onProgress: (fraction) => onProgress?.({ title, fraction, controller }),
     })
   }
 }

@@ -1,7 +1,7 @@
 import type { Runtime } from '@/runtime/Runtime'
 import type { FileEntry, FilePath } from '@/services/FileStore'
 import { CancellationError } from '@/utils/cancellation'
-import type { OperationRunner } from '@/utils/OperationRunner'
+import type { OperationRunner } from '@/utils/longOperation'
 import { BackupError, createDamageError } from '../BackupError'
 import { MANIFEST_ENTRY, parseManifest, type Manifest } from '../format/manifest'
 import { requireFreeSpace } from './preconditions'

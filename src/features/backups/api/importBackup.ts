@@ -1,7 +1,8 @@
 import { MAX_NOTE_TITLE_LENGTH } from '@/features/notes/api/renameNote'
 import { getNoteDisplayTitle } from '@/features/notes/utils/getNoteDisplayTitle'
 import type { Runtime } from '@/runtime/Runtime'
-import { scaleProgress, throwIfAborted, type OperationOptions } from '@/utils/cancellation'
+import { throwIfAborted } from '@/utils/cancellation'
+import { scaleProgress, scaleProgressToStep, type OperationOptions } from '@/utils/longOperation'
 import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import { createUuid } from '@/utils/uuid'
 import type { BackupNote, Manifest } from '../format/manifest'
@@ -86,7 +87,7 @@ export async function importBackup(
     await insertRestoredNote(
       runtime,
       { directory, note, notebookId: notebookIds[note.notebook_index] },
-      scaleProgress(insertOptions, index / newNotes.length, (index + 1) / newNotes.length)
+      scaleProgressToStep(insertOptions, index, newNotes.length)
     )
   }
 

@@ -1,6 +1,7 @@
 import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath } from '@/services/FileStore'
-import { scaleProgress, throwIfAborted, type OperationOptions } from '@/utils/cancellation'
+import { throwIfAborted } from '@/utils/cancellation'
+import { scaleProgressToStep, type OperationOptions } from '@/utils/longOperation'
 import { getFileExtension } from '@/utils/pathSegments'
 import {
   BACKUP_FORMAT,
@@ -81,10 +82,7 @@ export async function writeBackupEntries(
     manifest.notes.push({
       notebook_index: notebooks.findIndex((notebook) => notebook.id === notebook_id),
       columns,
-      ...(await writeNoteEntries(
-        id,
-        scaleProgress(options, index / notes.length, (index + 1) / notes.length)
-      )),
+      ...(await writeNoteEntries(id, scaleProgressToStep(options, index, notes.length))),
     })
   }
   await fileStore.writeText(`${outputDirectory}/${MANIFEST_ENTRY}`, JSON.stringify(manifest))

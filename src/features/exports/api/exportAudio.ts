@@ -1,6 +1,6 @@
 import type { Runtime } from '@/runtime/Runtime'
 import type { FilePath, FileStore } from '@/services/FileStore'
-import type { OperationOptions } from '@/utils/cancellation'
+import type { OperationOptions } from '@/utils/longOperation'
 import { getFileExtension } from '@/utils/pathSegments'
 import { buildExportFileName } from '../utils/buildExportFileName'
 import type { ExportableRecording } from './getExportSource'

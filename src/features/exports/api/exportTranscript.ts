@@ -1,6 +1,6 @@
 import type { Runtime } from '@/runtime/Runtime'
-import type { OperationOptions } from '@/utils/cancellation'
 import { encodeUtf8 } from '@/utils/encodeUtf8'
+import type { OperationOptions } from '@/utils/longOperation'
 import { TRANSCRIPT_FORMATS } from '../transcript/transcriptFormats'
 import {
   writeTranscriptDocument,

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
-import { CancellationError, type OperationOptions } from '@/utils/cancellation'
+import { CancellationError } from '@/utils/cancellation'
+import type { OperationOptions } from '@/utils/longOperation'
 import type { ShareResult } from '../api/shareExportFile'
 
 interface ExportOperation {

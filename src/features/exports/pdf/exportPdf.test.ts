@@ -190,7 +190,7 @@ describe('exportPdf', () => {
   })
 
   it.each([
-    ['cancelled', (_services, cancel) => cancel(), []],
+    ['cancelled', (_services, controller) => controller.abort(), []],
     ['out of space', (services) => (services.disk.isFull = true), [{ message: 'Storage full' }]],
   ])(
     'shares nothing and leaves no file when %s',
@@ -198,7 +198,7 @@ describe('exportPdf', () => {
       const { runtime, session, services } = await createSessionWithPdf(await createSlideDeck(3))
       await exportPdf(
         session,
-        createOperationRunner((_fraction, cancel) => interruptExport(services, cancel))
+        createOperationRunner(({ controller }) => interruptExport(services, controller))
       )
 
       expect(services.shareSheet.sharedFiles).toEqual([])

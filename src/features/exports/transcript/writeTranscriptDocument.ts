@@ -1,7 +1,7 @@
 import { listSegments } from '@/features/transcripts/api/listSegments'
 import type { Runtime } from '@/runtime/Runtime'
-import type { OperationOptions } from '@/utils/cancellation'
 import { formatDuration } from '@/utils/formatDuration'
+import type { OperationOptions } from '@/utils/longOperation'
 import { normalizeSingleLine } from '@/utils/normalizeSingleLine'
 import type { ExportableRecording } from '../api/getExportSource'
 import { createParagraphBuilder, type HeadingLabel } from './createParagraphBuilder'
