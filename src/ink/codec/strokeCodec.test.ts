@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { quantizeSamples } from '../../../test/fixtures/createInkNote'
+import { quantizeSamples } from '../../../test/fixtures/encodeInkStroke'
 import { getFuzzRunCount } from '../../../test/support/getFuzzRunCount'
 import {
   decodeStrokePoints,
