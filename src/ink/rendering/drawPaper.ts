@@ -1,9 +1,10 @@
-import { PointMode, Skia, type SkCanvas } from '@shopify/react-native-skia'
+import { BlendMode, PointMode, Skia, type SkCanvas } from '@shopify/react-native-skia'
 import { lightPalette } from '@/theme/palettes'
 import type { Page } from '@/types/entities'
 import type { Bounds, Point } from '@/types/geometry'
 import { clampNumber } from '@/utils/clampNumber'
 import { expandBounds } from '../geometry/bounds'
+import { mixWithWhite } from './inkPaint'
 import { convertToRectangle, drawWithPaint } from './skiaResources'
 
 export const GRID_SPACING = 20
@@ -36,21 +37,32 @@ function listGridLineEndpoints({ maxX, maxY }: Bounds): Point[] {
   return endpoints
 }
 
-/** Draws the white page with its grid, or the line between an imported page and its margin. */
-export function drawPaper(canvas: SkCanvas, page: Page, scale: number): void {
-  const bounds = getPaperBounds(page, scale)
+export function fillPaper(canvas: SkCanvas, page: Page, scale: number): void {
   drawWithPaint((paint) => {
     paint.setAntiAlias(false)
     paint.setColor(Skia.Color(lightPalette.page))
-    canvas.drawRect(convertToRectangle(bounds), paint)
-    paint.setColor(Skia.Color(lightPalette.border))
+    canvas.drawRect(convertToRectangle(getPaperBounds(page, scale)), paint)
+  })
+}
+
+/**
+ * Draws the grid, or the line between an imported page and its margin. The lines multiply what lies
+ * below them, so they can be drawn after highlighters as well as before.
+ */
+export function drawPaperLines(canvas: SkCanvas, page: Page, scale: number): void {
+  const color = Skia.Color(lightPalette.border)
+  drawWithPaint((paint) => {
+    paint.setAntiAlias(false)
+    paint.setBlendMode(BlendMode.Modulate)
     if (page.background === 'grid') {
-      paint.setAlphaf(clampNumber(scale / FULL_OPACITY_SCALE, MIN_LINE_OPACITY, 1))
-      const endpoints = listGridLineEndpoints(bounds)
+      const opacity = clampNumber(scale / FULL_OPACITY_SCALE, MIN_LINE_OPACITY, 1)
+      paint.setColor(mixWithWhite(color, opacity))
+      const endpoints = listGridLineEndpoints(getPaperBounds(page, scale))
       // The native binding throws for an empty list.
       if (endpoints.length > 0) canvas.drawPoints(PointMode.Lines, endpoints, paint)
     } else if (page.marginWidth > 0) {
       const x = page.width + 1 / scale
+      paint.setColor(color)
       canvas.drawLine(x, 0, x, page.height, paint)
     }
   })

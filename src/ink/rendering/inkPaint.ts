@@ -24,13 +24,16 @@ const MIN_HIGHLIGHTER_LUMA = 0.78
  */
 export const INK_BLEND_MODES = { highlighter: BlendMode.Darken, pen: BlendMode.SrcOver } as const
 
+export function mixWithWhite(color: SkColor, colorFraction: number): SkColor {
+  return color.map((channel) => 1 - (1 - channel) * colorFraction)
+}
+
 /** The opaque colour that a stroke is painted in, as red, green, blue and alpha from 0 to 1. */
 export function getInkColor({ tool, color }: StrokeStyle): SkColor {
   const channels = Skia.Color(color)
   const luma = 0.299 * channels[0] + 0.587 * channels[1] + 0.114 * channels[2]
   if (tool === 'pen' || luma >= MIN_HIGHLIGHTER_LUMA) return channels
-  const colorFraction = (1 - MIN_HIGHLIGHTER_LUMA) / (1 - luma)
-  return channels.map((channel) => 1 - (1 - channel) * colorFraction)
+  return mixWithWhite(channels, (1 - MIN_HIGHLIGHTER_LUMA) / (1 - luma))
 }
 
 export function applyInkStyle(paint: SkPaint, style: StrokeStyle, isFaded: boolean): void {

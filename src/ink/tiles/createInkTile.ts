@@ -175,23 +175,26 @@ export function applyInkChange(tiles: readonly InkTile[], { removed, added }: In
   }
 }
 
-/** `isPlainPaper` omits the highlighter's tint pass, which only changes a dark background. */
+/**
+ * Set `isOnWhite` if the destination is white. There a highlighter needs no tint, and the default
+ * blend gives the same pixels as Darken, for which a GPU may have to copy the destination.
+ */
 export function drawInkPatches(
   canvas: SkCanvas,
   patches: readonly TilePatch<InkTile>[],
   tool: InkTool,
-  isPlainPaper = false
+  isOnWhite = false
 ): void {
   drawWithPaint((paint) => {
     paint.setAntiAlias(false)
-    paint.setBlendMode(INK_BLEND_MODES[tool])
+    if (!isOnWhite) paint.setBlendMode(INK_BLEND_MODES[tool])
     for (const { tile, bounds } of patches) {
       const image = tile.images[tool]
       const area = intersectBounds(bounds, tile.paintedBounds[tool] ?? bounds)
       if (!image || !area) continue
       const drawPass = (passPaint: SkPaint): void =>
         drawTilePatch(canvas, image, tile, area, passPaint)
-      if (isPlainPaper) drawPass(paint)
+      if (isOnWhite) drawPass(paint)
       else compositeInk(tool, paint, drawPass)
     }
   })

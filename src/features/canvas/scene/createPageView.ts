@@ -5,7 +5,7 @@ import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import type { ImageItem, Stroke } from '@/ink/model/pageItems'
 import { createFilteredInk } from '@/ink/rendering/createFilteredInk'
 import { drawImageItem } from '@/ink/rendering/drawImageItem'
-import { drawPaper, getPageBounds, getPaperBounds } from '@/ink/rendering/drawPaper'
+import { drawPaperLines, fillPaper, getPageBounds, getPaperBounds } from '@/ink/rendering/drawPaper'
 import { isItemVisible, type InkFilter } from '@/ink/rendering/inkFilter'
 import { convertToRectangle, drawWithPaint } from '@/ink/rendering/skiaResources'
 import type { AsyncImage } from '@/ink/tiles/createAsyncImage'
@@ -17,7 +17,7 @@ import {
   type InkTile,
 } from '@/ink/tiles/createInkTile'
 import { createTileLayer } from '@/ink/tiles/createTileLayer'
-import { drawTilePatch } from '@/ink/tiles/tileGrid'
+import { drawTilePatch, type Coverage } from '@/ink/tiles/tileGrid'
 import type { Runtime } from '@/runtime/Runtime'
 import type { InkTool, Page } from '@/types/entities'
 import type { Bounds } from '@/types/geometry'
@@ -100,17 +100,23 @@ export function createPageView(
     return content.images.filter((item) => doBoundsIntersect(getBoxBounds(item), region))
   }
 
-  function drawBackground(
+  function drawHighlighterLayer(
     canvas: SkCanvas,
     region: Bounds,
     scale: number,
-    inkGaps: Bounds[]
+    inkCoverage: Coverage<InkTile>
   ): void {
     const filter = ink.getFilter()
+    const imageItems = findImageItems(region).filter((item) => isItemVisible(filter, item))
+    const isPlainPaper = !pdfLayer && imageItems.length === 0
     const pdfCoverage = pdfLayer?.getCoverage(region, scale)
     canvas.clipRect(convertToRectangle(getPaperBounds(page, scale)), ClipOp.Intersect, false)
     // Until the strokes are loaded, the snapshot covers the whole page.
-    if (isLoaded || !hasFallback()) drawPaper(canvas, page, scale)
+    if (isLoaded || !hasFallback()) {
+      fillPaper(canvas, page, scale)
+      if (isPlainPaper) drawInkPatches(canvas, inkCoverage.patches, 'highlighter', true)
+      drawPaperLines(canvas, page, scale)
+    }
     drawWithPaint((paint) => {
       paint.setAntiAlias(false)
       for (const { tile, bounds: patchBounds } of pdfCoverage?.patches ?? []) {
@@ -118,12 +124,13 @@ export function createPageView(
         if (image) drawTilePatch(canvas, image, tile, patchBounds, paint)
       }
       if (hasFallback()) snapshotLayer.drawAreas(canvas, pdfCoverage?.gaps ?? [], paint)
-      for (const item of findImageItems(region).filter((image) => isItemVisible(filter, image))) {
+      for (const item of imageItems) {
         const isFaded = filter.fadesUnlinkedInk && item.recordingId === null
         drawImageItem(canvas, item, itemImages.findImage(item), isFaded)
       }
-      if (hasFallback()) snapshotLayer.drawAreas(canvas, inkGaps, paint)
+      if (hasFallback()) snapshotLayer.drawAreas(canvas, inkCoverage.gaps, paint)
     })
+    if (!isPlainPaper) drawInkPatches(canvas, inkCoverage.patches, 'highlighter')
   }
 
   return {
@@ -148,10 +155,10 @@ export function createPageView(
       ]
     },
     createPainter(region, scale) {
-      const { patches, gaps } = inkLayer.getCoverage(region, scale)
+      const coverage = inkLayer.getCoverage(region, scale)
       return (canvas, layer) => {
-        if (layer === 'highlighter') drawBackground(canvas, region, scale, gaps)
-        drawInkPatches(canvas, patches, layer, !page.pdf && content.images.length === 0)
+        if (layer === 'highlighter') drawHighlighterLayer(canvas, region, scale, coverage)
+        else drawInkPatches(canvas, coverage.patches, layer)
       }
     },
     dispose() {

@@ -6,7 +6,7 @@ import { getBoxBounds } from '@/ink/geometry/orientedBox'
 import type { PageContent } from '@/ink/model/createPageContent'
 import { compareZOrder, type ImageItem, type Stroke } from '@/ink/model/pageItems'
 import { drawImageItem } from '@/ink/rendering/drawImageItem'
-import { drawPaper, getPageBounds } from '@/ink/rendering/drawPaper'
+import { drawPaperLines, fillPaper, getPageBounds } from '@/ink/rendering/drawPaper'
 import { paintHighlighterTint } from '@/ink/rendering/highlighterTint'
 import { INK_LAYERS } from '@/ink/rendering/inkPaint'
 import { paintStrokes } from '@/ink/rendering/paintStrokes'
@@ -69,7 +69,8 @@ function* paintDraft(
   for (const { bounds } of cells) {
     canvas.save()
     canvas.clipRect(convertToRectangle(bounds), ClipOp.Intersect, false)
-    drawPaper(canvas, page, scale)
+    fillPaper(canvas, page, scale)
+    drawPaperLines(canvas, page, scale)
     if (pdfImage) {
       drawScaledImage(canvas, pdfImage, { x: 0, y: 0, width: page.width, height: page.height })
     }
