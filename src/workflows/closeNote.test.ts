@@ -12,12 +12,14 @@ import { insertPicture } from './insertPicture'
 
 const slideDeck = await createSlideDeck(1)
 
+const NOTE_CLOSED_NOTICE = { tone: 'error', detail: expect.stringContaining('You left the note') }
+
 test.each([
-  ['an import', (session) => importPdfBytes(session, slideDeck)],
-  ['a picture', insertPicture],
-  ['a page deletion', (session) => deleteLoadedPage(session, getPages(session)[0].id)],
-  ['a margin change', (session) => setWritingMargin(session, false)],
-])('%s that is still pending when the note closes changes nothing', async (_name, startEdit) => {
+  ['an import', (session) => importPdfBytes(session, slideDeck), [NOTE_CLOSED_NOTICE]],
+  ['a picture', insertPicture, [NOTE_CLOSED_NOTICE]],
+  ['a page deletion', (session) => deleteLoadedPage(session, getPages(session)[0].id), []],
+  ['a margin change', (session) => setWritingMargin(session, false), []],
+])('%s that outlives its session changes nothing', async (_name, startEdit, expectedNotices) => {
   const { runtime, services, session } = await createTestSession()
   await importPdfBytes(session, slideDeck)
   await setWritingMargin(session, true)
@@ -31,5 +33,5 @@ test.each([
 
   expect(await dumpLibrary(services)).toEqual(expectedLibrary)
   expect(services.fileStore.listAllPaths()).toEqual(expectedPaths)
-  expect(listNotices(runtime)).toEqual([])
+  expect(listNotices(runtime)).toMatchObject(expectedNotices)
 })

@@ -6,9 +6,13 @@ import {
 import { getNote } from '@/features/notes/api/getNote'
 import { renameNote } from '@/features/notes/api/renameNote'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import { isSessionOpen } from '@/features/notes/session/sessionRegistry'
+import { CancellationError } from '@/utils/cancellation'
 import type { OperationRunner } from '@/utils/longOperation'
 import { pickFile } from './pickFile'
 import { runExclusivePicker } from './runExclusivePicker'
+
+type FailureCause = InvalidDocumentError['reason'] | 'permissionDenied' | 'noteClosed'
 
 async function setDefaultTitle({ runtime, noteId }: NoteSession, fileName: string): Promise<void> {
   const { title } = await getNote(runtime, noteId)
@@ -23,7 +27,7 @@ async function pickAndImportDocument(
   const { services, notices, i18n } = runtime
   const message = i18n.t('editor.import.failed')
 
-  function showFailure(cause: InvalidDocumentError['reason'] | 'permissionDenied'): void {
+  function showFailure(cause: FailureCause): void {
     const detail = i18n.t(`editor.import.causes.${cause}`, { maxPageCount: MAX_IMPORT_PAGE_COUNT })
     notices.showNotice({ tone: 'error', message, detail })
   }
@@ -42,7 +46,8 @@ async function pickAndImportDocument(
       await services.fileStore.deletePath(file.path)
     }
   } catch (error) {
-    if (error instanceof InvalidDocumentError) showFailure(error.reason)
+    if (error instanceof InvalidDocumentError) return showFailure(error.reason)
+    if (error instanceof CancellationError && !isSessionOpen(session)) showFailure('noteClosed')
     else notices.reportError(error, message)
   }
 }

@@ -41,8 +41,14 @@ async function insertPickedFile(
   const pageList = getPageList(session)
   try {
     const picture = await storePicture(runtime.services, path)
-    if (!isSessionOpen(session))
+    if (!isSessionOpen(session)) {
+      runtime.notices.showNotice({
+        tone: 'error',
+        message: runtime.i18n.t('drawing.picture.failed'),
+        detail: runtime.i18n.t('drawing.picture.noteClosed'),
+      })
       return await runtime.services.fileStore.deletePath(picture.filePath)
+    }
     const layout = getViewport(session).getLayout()
     // The page can have been deleted while the picture was being stored.
     const frame =
