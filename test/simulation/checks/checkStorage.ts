@@ -1,3 +1,4 @@
+import { dirname } from 'node:path/posix'
 import { expect } from 'vitest'
 import { RESERVE_FILE_PATH } from '@/features/deletion/api/reserveFile'
 import { FAKE_AUDIO_FRAME_MS } from '../../fakes/createFakeAudioEngine'
@@ -55,12 +56,13 @@ export async function checkConsistency(simulation, stored) {
 
 /** Holds once a launch without faults has finished its background work. */
 export async function checkRecoveryCompleted({ device }, stored) {
-  const owners = await device.selectRows(`SELECT file_path AS prefix FROM assets
-    UNION ALL SELECT 'snapshots/' || note_id || '/' || id || '/' FROM pages`)
+  const owners = await device.selectRows(`SELECT file_path AS path FROM assets
+    UNION ALL SELECT 'snapshots/' || note_id || '/' || id FROM pages`)
+  const ownedPaths = new Set(owners.map((owner) => owner.path))
   const orphanedPaths = device.fileStore
     .listAllPaths()
     .filter((path) => path !== RESERVE_FILE_PATH)
-    .filter((path) => !owners.some(({ prefix }) => path.startsWith(prefix)))
+    .filter((path) => !ownedPaths.has(path) && !ownedPaths.has(dirname(path)))
   expect(orphanedPaths, 'files without a row').toEqual([])
   await expectNoRows(
     device,
