@@ -74,9 +74,9 @@ describe('findWorkletProblems', () => {
   `
 
   it.each([
-    ["function run() { 'worklet'\n runPlain() }", 1],
-    ["function run(callback: () => void) { 'worklet'\n runWorklet(); callback() }", 0],
-    ["function run(values) { 'worklet'\n values.map(runPlain) }", 1],
+    ["function runTask() { 'worklet'\n runPlain() }", 1],
+    ["function runTask(callback: () => void) { 'worklet'\n runWorklet(); callback() }", 0],
+    ["function runTask(values) { 'worklet'\n values.map(runPlain) }", 1],
     ['useAnimatedStyle(() => runPlain())', 1],
     ['useAnimatedReaction(() => 1, () => scheduleOnRN(runPlain))', 0],
     ['usePanGesture({ onUpdate() { runPlain() } })', 1],

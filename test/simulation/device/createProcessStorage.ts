@@ -55,10 +55,10 @@ export function createProcessStorage({ device, injector, random }, { isAlive, ki
     sqlDatabase: {
       openConnection: () => database.runCall(sqlDatabase.openConnection),
       executeStatement(statement) {
-        const execute = () => sqlDatabase.executeStatement(statement)
+        const runStatement = () => sqlDatabase.executeStatement(statement)
         return statement.sql.includes('wal_checkpoint')
-          ? database.runWrite({ name: 'sql checkpoint', applyWrite: execute })
-          : database.runCall(execute)
+          ? database.runWrite({ name: 'sql checkpoint', applyWrite: runStatement })
+          : database.runCall(runStatement)
       },
       executeBatch: (statements) =>
         database.runWrite({
