@@ -19,6 +19,7 @@ import { INDEX_LEAF_QUERY, listIndexTerms } from '../../test/support/listIndexTe
 import { deleteNote } from './deleteNote'
 import { deleteNotebook } from './deleteNotebook'
 import { deleteRecording } from './deleteRecording'
+import { runStartupRecovery } from './runStartupRecovery'
 
 function createText(marker, wordCount) {
   return Array.from({ length: wordCount }, (_, index) => `w${index}${marker}`).join(' ')
@@ -263,6 +264,29 @@ describe('on a full disk', () => {
     expect(segments.length).toBeLessThan(initialSegments.length)
     expect(segments).toEqual(initialSegments.slice(0, segments.length))
     expect(await listSegments('search_entries')).toEqual(segments)
+  })
+
+  test.for([
+    { outcome: 'deletes the rest', isEdited: false, expectedStrokeCount: 0 },
+    { outcome: 'keeps it if it was edited since', isEdited: true, expectedStrokeCount: 50 },
+  ])('a partly deleted note is reported, and the next launch $outcome', async (testCase) => {
+    const { runtime, services, executeSql, createFullNote } = await createDeletionFixture()
+    const { noteId } = await createFullNote('secret', { strokeCount: 300 })
+    await executeSql('UPDATE notes SET modified_at = 0')
+    let batchCount = 0
+    // Two attempts at one transaction fail, then one step of 250 strokes commits.
+    services.disk.beforeWrite = (operation) => {
+      if (operation === 'executeBatch') services.disk.isFull = [1, 2, 4, 5].includes(++batchCount)
+    }
+    await expect(deleteNote(runtime, noteId)).rejects.toThrow(StorageFullError)
+    const { notices } = runtime.notices.store.getState()
+    expect(notices).toMatchObject([{ message: 'Deleting stopped part-way' }])
+    if (testCase.isEdited) await renameNote(runtime, noteId, 'Kept')
+
+    await runStartupRecovery((await createTestRuntime(services)).runtime)
+    expect(await executeSql('SELECT id FROM notes')).toHaveLength(testCase.isEdited ? 1 : 0)
+    expect(await executeSql('SELECT id FROM strokes')).toHaveLength(testCase.expectedStrokeCount)
+    expect(await executeSql('SELECT * FROM restore_journal')).toEqual([])
   })
 
   test('a deletion for which no space can be freed rejects and removes nothing', async () => {

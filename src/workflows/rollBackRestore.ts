@@ -3,7 +3,10 @@ import { selectIncompleteNoteIds } from '@/features/backups/api/selectIncomplete
 import type { Runtime } from '@/runtime/Runtime'
 import { deleteNotes } from './deleteNote'
 
-/** Deletes what an unfinished restore added, except notes edited since and notebooks that still have notes. */
+/**
+ * Deletes what an unfinished restore added, and partly deleted notes, which share its journal.
+ * Keeps notes edited since and notebooks that still have notes.
+ */
 export async function rollBackRestore(runtime: Runtime): Promise<void> {
   const { query } = runtime.database
   if (!(await query.selectFrom('restore_journal').selectAll().limit(1).executeTakeFirst())) return

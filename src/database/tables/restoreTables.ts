@@ -1,9 +1,9 @@
 export interface RestoreTables {
-  /** One row for each notebook or note that an unfinished restore has added. */
+  /** One row for each notebook or note that an unfinished restore has added, and each partly deleted note. */
   restore_journal: {
     notebook_id: number | null
     note_id: number | null
-    /** The note's modification time in the backup. */
+    /** The note's modification time when this row was inserted. */
     modified_at: number | null
   }
 }

@@ -16,6 +16,8 @@ export interface DeletionPlan {
   deletedNoteIds: readonly number[]
   /** Applied before `statements`. */
   bulkChanges: readonly BulkChange[]
+  /** Committed with each step, if `bulkChanges` are applied in steps. */
+  stepStatements: readonly Statement[]
   statements: readonly Statement[]
   /** Assets of the deleted rows. One that another row references stays. */
   assetIds: readonly number[]

@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely'
 import type { Database } from '@/database/openDatabase'
 import type { Tables } from '@/database/tables/Tables'
 
-/** Selects the notes that an unfinished restore has added, except those edited since. */
+/** Selects the notes that are partly restored or partly deleted, except those edited since. */
 export function selectIncompleteNoteIds({
   query,
 }: Database): SelectQueryBuilder<Tables, 'restore_journal' | 'notes', { id: number }> {

@@ -25,6 +25,7 @@ export async function planNoteDeletion(
     UNION SELECT asset_id FROM image_items WHERE page_id IN ${pageIds}
     UNION SELECT pdf_asset_id FROM pages WHERE note_id IN ${noteIds} AND background = 'pdf'
   `.execute(query)
+  const journalDeletion = query.deleteFrom('restore_journal').where('note_id', 'in', noteIds)
   return {
     deletedNoteIds,
     bulkChanges: [
@@ -35,7 +36,14 @@ export async function planNoteDeletion(
       },
       planTranscriptDeletion(recordingIds),
     ],
+    // A partly deleted note is as incomplete as a partly restored one, so the next launch deletes it.
+    stepStatements: [
+      journalDeletion,
+      sql`INSERT INTO restore_journal (note_id, modified_at)
+        SELECT id, modified_at FROM notes WHERE id IN ${noteIds}`.compile(query),
+    ],
     statements: [
+      journalDeletion,
       query.deleteFrom('notes').where('id', 'in', noteIds),
       sql`INSERT INTO pending_purges (deleted_note_id) SELECT value FROM ${noteIds}`.compile(query),
     ],
@@ -63,6 +71,7 @@ export function planRecordingDeletion(
       },
       planTranscriptDeletion(sql`(${id})`),
     ],
+    stepStatements: [],
     statements: [
       query
         .updateTable('image_items')

@@ -37,21 +37,7 @@ async function listAssetPaths(
   return assets.map((asset) => asset.file_path)
 }
 
-async function applyChangeInSteps(runtime: Runtime, change: BulkChange): Promise<void> {
-  const { database } = runtime
-  const { rowIds, stepRowCount } = change
-  const step = buildBulkStatements(database, {
-    ...change,
-    rowIds: sql`${rowIds} LIMIT ${stepRowCount}`,
-  })
-  const remainingRowQuery = sql`SELECT 1 WHERE EXISTS (${rowIds})`
-  while ((await remainingRowQuery.execute(database.query)).rows.length > 0) {
-    await commitDeletionBatch(runtime, step)
-  }
-}
-
-/** One transaction, unless the disk cannot hold it: `secure_delete` writes every freed page to the log. */
-async function deleteRows(runtime: Runtime, plan: DeletionPlan): Promise<void> {
+function commitWholePlan(runtime: Runtime, plan: DeletionPlan): Promise<void> {
   const { database } = runtime
   const statements = [
     ...plan.bulkChanges.flatMap((change) => buildBulkStatements(database, change)),
@@ -59,12 +45,43 @@ async function deleteRows(runtime: Runtime, plan: DeletionPlan): Promise<void> {
     buildAssetDeletion(database, plan.assetIds),
   ]
   const options = { topics: TOPICS, deletedNoteIds: plan.deletedNoteIds }
+  return commitDeletionBatch(runtime, statements, options)
+}
+
+/** Shows a warning if it fails after a step has committed. */
+async function commitPlanInSteps(runtime: Runtime, plan: DeletionPlan): Promise<void> {
+  const { database, notices, i18n } = runtime
+  let hasCommittedStep = false
   try {
-    await commitDeletionBatch(runtime, statements, options)
+    for (const change of plan.bulkChanges) {
+      const rowIds = sql`${change.rowIds} LIMIT ${change.stepRowCount}`
+      const step = [...buildBulkStatements(database, { ...change, rowIds }), ...plan.stepStatements]
+      const remainingRowQuery = sql`SELECT 1 WHERE EXISTS (${change.rowIds})`
+      while ((await remainingRowQuery.execute(database.query)).rows.length > 0) {
+        await commitDeletionBatch(runtime, step, { topics: TOPICS })
+        hasCommittedStep = true
+      }
+    }
+    await commitWholePlan(runtime, plan)
+  } catch (error) {
+    if (hasCommittedStep) {
+      notices.showNotice({
+        tone: 'warning',
+        message: i18n.t('library.partlyDeleted'),
+        detail: i18n.t('library.partlyDeletedDetail'),
+      })
+    }
+    throw error
+  }
+}
+
+/** One transaction, unless the disk cannot hold it: `secure_delete` writes every freed page to the log. */
+async function deleteRows(runtime: Runtime, plan: DeletionPlan): Promise<void> {
+  try {
+    await commitWholePlan(runtime, plan)
   } catch (error) {
     if (!classifyStorageFailure(error)) throw error
-    for (const change of plan.bulkChanges) await applyChangeInSteps(runtime, change)
-    await commitDeletionBatch(runtime, statements, options)
+    await commitPlanInSteps(runtime, plan)
   }
 }
 
