@@ -1,15 +1,13 @@
-import { buildAssetInsert } from '@/database/assets'
-import { createAssetPath } from '@/database/filePaths'
 import { createNote } from '@/features/notes/api/createNote'
 import { listPages } from '@/features/pages/api/listPages'
 import { buildPageInserts } from '@/features/pages/api/pageStatements'
 import { addPageChangeEvent } from '@/features/recordings/api/pageChangeEvents'
 import type { Runtime } from '@/runtime/Runtime'
 import { splitIntoChunks } from '@/utils/splitIntoChunks'
-import { createUuid } from '@/utils/uuid'
 import { createWavBlob, SAMPLE_RATE_HZ } from '../../../dev/audio/wavFormat'
 import { writeInkStrokes } from '../../fixtures/createInkNote'
 import { generateHandwriting } from '../../fixtures/generateHandwriting'
+import { insertRecording } from '../../fixtures/insertRecording'
 
 const IDEA_TEXTS = ['Budget', 'Hiring', 'Q3 risk', 'Costs', 'Goals', 'Next']
 const PAGE_IDEA_COUNT = 16
@@ -22,32 +20,12 @@ export interface RecordedNoteInput {
 }
 
 async function insertSilentRecording(runtime: Runtime, noteId: number, durationSeconds: number) {
-  const { database, services } = runtime
-  const filePath = createAssetPath('wav')
   const second = new Blob([new Int16Array(SAMPLE_RATE_HZ)])
   const audio = createWavBlob(new Blob(Array(durationSeconds).fill(second)))
-  await services.fileStore.writeBlob(filePath, audio)
-  const createdAt = services.clock.getWallTimeMs()
-  const asset = buildAssetInsert(database, {
-    kind: 'audio',
-    filePath,
-    byteSize: audio.size,
-    createdAt,
-  })
-  const recordingId = database.allocateId('recordings')
-  const insert = database.query.insertInto('recordings').values({
-    id: recordingId,
-    uuid: createUuid(),
-    note_id: noteId,
-    asset_id: asset.assetId,
-    started_at: createdAt,
+  return insertRecording(runtime, noteId, new Uint8Array(await audio.arrayBuffer()), {
     duration_ms: durationSeconds * 1000,
-    state: 'finished',
-    language: 'en-US',
     transcript_state: 'done',
   })
-  await database.commitBatch([asset.statement, insert], { topics: ['recordings', 'notes'] })
-  return recordingId
 }
 
 /** Creates a note with one recording and evenly timed handwritten ideas, and returns its ids. */
