@@ -278,9 +278,10 @@ describe('on a full disk', () => {
     services.disk.beforeWrite = (operation) => {
       if (operation === 'executeBatch') services.disk.isFull = [1, 2, 4, 5].includes(++batchCount)
     }
-    await expect(deleteNote(runtime, noteId)).rejects.toThrow(StorageFullError)
-    const { notices } = runtime.notices.store.getState()
-    expect(notices).toMatchObject([{ message: 'Deleting stopped part-way' }])
+    await deleteNote(runtime, noteId).catch(runtime.notices.reportError)
+    expect(runtime.notices.store.getState().notices).toMatchObject([
+      { message: 'Storage full', detail: expect.stringContaining('Only part of the content') },
+    ])
     if (testCase.isEdited) await renameNote(runtime, noteId, 'Kept')
 
     await runStartupRecovery((await createTestRuntime(services)).runtime)

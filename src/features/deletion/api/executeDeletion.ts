@@ -48,7 +48,7 @@ function commitWholePlan(runtime: Runtime, plan: DeletionPlan): Promise<void> {
   return commitDeletionBatch(runtime, statements, options)
 }
 
-/** Shows a warning if it fails after a step has committed. */
+/** Shows a notice if it fails after a step has committed. */
 async function commitPlanInSteps(runtime: Runtime, plan: DeletionPlan): Promise<void> {
   const { database, notices, i18n } = runtime
   let hasCommittedStep = false
@@ -65,9 +65,11 @@ async function commitPlanInSteps(runtime: Runtime, plan: DeletionPlan): Promise<
     await commitWholePlan(runtime, plan)
   } catch (error) {
     if (hasCommittedStep) {
+      // The caller's `reportError` keeps this `detail`. Its default says that all content is intact.
+      const isFull = classifyStorageFailure(error) === 'storageFull'
       notices.showNotice({
-        tone: 'warning',
-        message: i18n.t('library.partlyDeleted'),
+        tone: 'error',
+        message: i18n.t(isFull ? 'common.storageFull' : 'library.partlyDeleted'),
         detail: i18n.t('library.partlyDeletedDetail'),
       })
     }
