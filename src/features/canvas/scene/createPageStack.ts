@@ -140,8 +140,9 @@ export function createPageStack(resources: SceneResources, onChange: () => void)
           }
         })
       const pictures = { highlighter: recordLayer('highlighter'), pen: recordLayer('pen') }
-      const dispose = (): void => Object.values(pictures).forEach((picture) => picture.dispose())
-      return { options, pictures, dispose }
+      const disposePictures = (): void =>
+        Object.values(pictures).forEach((picture) => picture.dispose())
+      return { options, pictures, dispose: disposePictures }
     },
   }
 }

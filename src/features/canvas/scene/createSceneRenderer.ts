@@ -32,6 +32,9 @@ const RERECORD_DISTANCE = 384
 /** Erasing and Replay update their tiles within the frame, for this long at most. */
 const EDIT_FLUSH_DURATION_MS = 6
 
+/** While more images are pending, a finished one waits this long at most to share a frame with them. */
+const PROGRESS_BATCH_DURATION_MS = 80
+
 export interface SceneFrame {
   /** The receiver disposes it. */
   picture: SkPicture
@@ -69,7 +72,7 @@ export function createSceneRenderer(
   const itemImages = createItemImages(runtime.services.imageStore, cache)
   const pageStack = createPageStack({ runtime, cache, itemImages }, invalidateScene)
   const overlay = createSceneOverlay(session, itemImages, invalidateScene)
-  const rasterQueue = createRasterQueue(runtime, invalidateScene)
+  const rasterQueue = createRasterQueue(runtime, handleRasterProgress)
   const rasterWindow = createRasterWindow(viewport, pixelRatio, requestRender)
   let plan: ScenePlan | null = null
   let layers: SceneLayers | null = null
@@ -77,6 +80,8 @@ export function createSceneRenderer(
   let isSceneStale = true
   let isRenderQueued = false
   let animationFrameId: number | null = null
+  let progressTimer: ReturnType<typeof setTimeout> | undefined
+  let status: SceneStatus | null = null
   let isDisposed = false
 
   /** For input: renders once the current event has been handled, without waiting for a display frame. */
@@ -94,6 +99,15 @@ export function createSceneRenderer(
       animationFrameId = null
       if (isSceneStale) renderFrame()
     })
+  }
+
+  function handleRasterProgress(): void {
+    if (!plan || getSceneStatus(plan) !== status || rasterQueue.isIdle()) return invalidateScene()
+    isSceneStale = true
+    progressTimer ??= setTimeout(() => {
+      progressTimer = undefined
+      requestRender()
+    }, PROGRESS_BATCH_DURATION_MS)
   }
 
   function updatePlan(options: PlanOptions): ScenePlan {
@@ -148,7 +162,7 @@ export function createSceneRenderer(
     if (layers !== previousLayers || hasOverlayInk || toolOverlay !== drawnToolOverlay) {
       emitFrame(layers)
     }
-    const status = getSceneStatus(plan)
+    status = getSceneStatus(plan)
     onStatus(status === 'sharp' && rasterWindow.isZooming() ? 'approximate' : status)
   }
 
@@ -178,6 +192,7 @@ export function createSceneRenderer(
       getSceneStatus(plan) === 'sharp',
     dispose() {
       isDisposed = true
+      clearTimeout(progressTimer)
       for (const unsubscribe of subscriptions) unsubscribe()
       rasterQueue.setResources([])
       layers?.dispose()
