@@ -100,6 +100,18 @@ test.each(['pen', 'highlighter'])(
   }
 )
 
+test('a highlighter has its own colour on paper, and the grid shows through it', async () => {
+  const { canvas, applyEdit } = await openCanvas()
+  applyEdit(
+    {},
+    { strokes: [createLine(1, 50, { tool: 'highlighter', color: '#FFE566', width: 12 })] }
+  )
+  await canvas.waitUntilIdle()
+  const [highlight, highlightedLine, line] = canvas.readColors([50, 50], [40, 50], [40, 70])
+  expect(highlight).toEqual([0xff, 0xe5, 0x66])
+  expect([highlightedLine[0], line[0]]).toEqual([239, 239])
+})
+
 test('a dragged selection leaves its position, and stays visible when it is dropped', async () => {
   const { canvas, ink } = await openCanvas()
   ink.dragTool('pen', [30, 50, 190, 50])
