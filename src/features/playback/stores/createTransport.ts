@@ -32,6 +32,7 @@ export function createTransport(runtime: Runtime, onStop: (cause: StopCause) => 
   let appliedTarget = target
   let isSeekPending = false
   let lastPositionMs = 0
+  let reportCount = 0
   let isFrameRequested = false
   let unsubscribe: Unsubscribe | undefined
 
@@ -57,6 +58,8 @@ export function createTransport(runtime: Runtime, onStop: (cause: StopCause) => 
     if (appliedTarget !== target) {
       if (event.type !== 'progress') appliedTarget = { ...appliedTarget, filePath: null }
     } else if (event.type === 'progress') {
+      // The first report can precede the audio output, and would keep the clock ahead of the sound.
+      if (++reportCount === 2) audioClock.holdAt(target.positionMs, target.rate)
       audioClock.addReport(event.positionMs, services.clock.getMonotonicTimeMs())
     } else onStop(event.type)
   }
@@ -94,6 +97,7 @@ export function createTransport(runtime: Runtime, onStop: (cause: StopCause) => 
       target = { ...target, positionMs: getPositionMs(), ...changes }
       isSeekPending ||= changes.positionMs !== undefined
       lastPositionMs = target.positionMs
+      reportCount = 0
       audioClock.holdAt(target.positionMs, target.rate)
       const completion = getAudioQueue(runtime)(applyTarget).catch((error) => {
         notices.reportError(error, i18n.t('recording.errors.play'))

@@ -87,6 +87,18 @@ describe('transport', () => {
     expect(new Set(errorsMs)).toEqual(new Set([0]))
   })
 
+  test('a report that precedes the audio output does not keep the position ahead', async () => {
+    const { services, player, advanceTime } = await createRecordedSession()
+    const { subscribeToPlayer } = services.audioEngine
+    let sendEvent
+    services.audioEngine.subscribeToPlayer = (listener) => subscribeToPlayer((sendEvent = listener))
+    await player.playSelection()
+    sendEvent({ type: 'progress', positionMs: 80 })
+    await advanceTime(300)
+
+    expect(player.getPositionMs()).toBe(300)
+  })
+
   test('a missing file is reported', async () => {
     const { services, player, listNoticeMessages } = await createRecordedSession()
     await services.fileStore.deletePath('assets')
