@@ -287,7 +287,7 @@ describe('on a full disk', () => {
     await runStartupRecovery((await createTestRuntime(services)).runtime)
     expect(await executeSql('SELECT id FROM notes')).toHaveLength(testCase.isEdited ? 1 : 0)
     expect(await executeSql('SELECT id FROM strokes')).toHaveLength(testCase.expectedStrokeCount)
-    expect(await executeSql('SELECT * FROM restore_journal')).toEqual([])
+    expect(await executeSql('SELECT * FROM recovery_journal')).toEqual([])
   })
 
   test('a deletion for which no space can be freed rejects and removes nothing', async () => {

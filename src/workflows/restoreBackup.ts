@@ -6,7 +6,7 @@ import type { Runtime } from '@/runtime/Runtime'
 import { runInTemporaryDirectory } from '@/services/temporaryFiles'
 import { CancellationError } from '@/utils/cancellation'
 import { pickFile } from './pickFile'
-import { rollBackRestore } from './rollBackRestore'
+import { deleteIncompleteEntities } from './deleteIncompleteEntities'
 
 /** Asks for a backup file and adds its notes to the library, all or none. */
 export async function restoreBackup(
@@ -27,11 +27,11 @@ export async function restoreBackup(
       runtime.i18n.t('backup.restoring'),
       async (options) => {
         // An earlier rollback can have failed, and this restore's last batch clears the whole journal.
-        await rollBackRestore(runtime)
+        await deleteIncompleteEntities(runtime)
         try {
           return await importBackup(runtime, backup, options)
         } catch (error) {
-          await rollBackRestore(runtime)
+          await deleteIncompleteEntities(runtime)
           throw error
         }
       }

@@ -3,7 +3,7 @@ import { recoverInterruptedRecordings } from '@/features/recordings/api/recoverI
 import type { Runtime } from '@/runtime/Runtime'
 import { TEMPORARY_DIRECTORY } from '@/services/FileStore'
 import { deleteOrphanedSnapshots } from './deleteOrphanedSnapshots'
-import { rollBackRestore } from './rollBackRestore'
+import { deleteIncompleteEntities } from './deleteIncompleteEntities'
 
 /**
  * Completes what the previous launch left unfinished. It runs before any screen, so no import is
@@ -15,7 +15,7 @@ export async function runStartupRecovery(runtime: Runtime): Promise<void> {
   const steps = [
     // First, since it can free the space that the other steps need.
     () => fileStore.deletePath(TEMPORARY_DIRECTORY),
-    () => rollBackRestore(runtime),
+    () => deleteIncompleteEntities(runtime),
     () => deleteUnreferencedAssets(database, fileStore),
     () => deleteOrphanedFiles(database, fileStore),
     () => deleteOrphanedSnapshots(runtime),

@@ -2,7 +2,7 @@ import { inkTables } from './version1/inkTables'
 import { libraryTables } from './version1/libraryTables'
 import { pageTables } from './version1/pageTables'
 import { recordingTables } from './version1/recordingTables'
-import { restoreTables } from './version1/restoreTables'
+import { recoveryTables } from './version1/recoveryTables'
 import { searchTables } from './version1/searchTables'
 import { snapshotTables } from './version1/snapshotTables'
 import { transcriptTables } from './version1/transcriptTables'
@@ -19,7 +19,7 @@ export const MIGRATIONS: readonly Migration[] = [
     ...inkTables,
     ...transcriptTables,
     ...searchTables,
-    ...restoreTables,
+    ...recoveryTables,
     ...snapshotTables,
   ],
 ]

@@ -2,7 +2,7 @@ import type { InkTables } from './inkTables'
 import type { LibraryTables } from './libraryTables'
 import type { PageTables } from './pageTables'
 import type { RecordingTables } from './recordingTables'
-import type { RestoreTables } from './restoreTables'
+import type { RecoveryTables } from './recoveryTables'
 import type { SnapshotTables } from './snapshotTables'
 import type { TranscriptTables } from './transcriptTables'
 
@@ -14,5 +14,5 @@ export interface Tables
     InkTables,
     RecordingTables,
     TranscriptTables,
-    RestoreTables,
+    RecoveryTables,
     SnapshotTables {}

@@ -191,7 +191,7 @@ INSERT INTO search_index_docsize VALUES (6597069766658, X'02', 5);
 INSERT INTO search_index_docsize VALUES (7696581656576, X'04', 4);
 CREATE TABLE 'search_index_config'(k PRIMARY KEY, v) WITHOUT ROWID;
 INSERT INTO search_index_config VALUES ('version', 4);
-CREATE TABLE restore_journal (
+CREATE TABLE recovery_journal (
     notebook_id INTEGER,
     note_id INTEGER,
     modified_at INTEGER

@@ -78,7 +78,7 @@ export async function checkRecoveryCompleted({ device }, stored) {
 }
 
 export const UNFINISHED_WORK_QUERY = `
-  SELECT 'restore' AS task FROM restore_journal
+  SELECT 'recovery' AS task FROM recovery_journal
   UNION SELECT 'purge' FROM pending_purges
   UNION SELECT 'PDF text' FROM pages WHERE background = 'pdf' AND pdf_text IS NULL
   UNION SELECT 'finalization' FROM recordings WHERE needs_finalization OR state IN ('recording', 'paused')

@@ -82,7 +82,7 @@ export async function readStoredLibrary({ selectRows, fileStore, settingsStore }
     recordings.set(row.id, { ...row, audio })
   }
   const journalRows = await selectRows(
-    "SELECT ifnull('note ' || note_id, 'notebook ' || notebook_id) AS key FROM restore_journal"
+    "SELECT ifnull('note ' || note_id, 'notebook ' || notebook_id) AS key FROM recovery_journal"
   )
   const keys = new Set([...facts.keys(), ...[...pages.keys()].map((id) => `page ${id}`)])
   return { facts, keys, notes, recordings, journalKeys: new Set(journalRows.map((row) => row.key)) }

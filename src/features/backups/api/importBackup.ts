@@ -49,13 +49,13 @@ async function resolveNotebookIds(
     if (match) continue
     await commitRestoreBatch(database, [
       database.query.insertInto('notebooks').values({ ...notebook, id, sort_order: id }),
-      database.query.insertInto('restore_journal').values({ notebook_id: id }),
+      database.query.insertInto('recovery_journal').values({ notebook_id: id }),
     ])
   }
   return notebookIds
 }
 
-/** Adds the notes that the library lacks, and changes no existing row. After a rejection, `restore_journal` lists what to roll back. */
+/** Adds the notes that the library lacks, and changes no existing row. After a rejection, `recovery_journal` lists what to roll back. */
 export async function importBackup(
   runtime: Runtime,
   { directory, manifest }: ExtractedBackup,
@@ -92,7 +92,7 @@ export async function importBackup(
   }
 
   throwIfAborted(options.signal)
-  await database.commitBatch([database.query.deleteFrom('restore_journal')], {
+  await database.commitBatch([database.query.deleteFrom('recovery_journal')], {
     mode: 'once',
     topics: ['notebooks', 'notes', 'recordings', 'search'],
   })

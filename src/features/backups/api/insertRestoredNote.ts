@@ -32,7 +32,7 @@ async function insertNoteWithAssets(
       .insertInto('notes')
       .values({ ...note.columns, id: noteId, notebook_id: notebookId }),
     database.query
-      .insertInto('restore_journal')
+      .insertInto('recovery_journal')
       .values({ note_id: noteId, modified_at: note.columns.modified_at }),
     ...buildTitleIndexStatements(noteId, note.columns.title),
   ]

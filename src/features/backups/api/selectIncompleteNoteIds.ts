@@ -5,10 +5,10 @@ import type { Tables } from '@/database/tables/Tables'
 /** Selects the notes that are partly restored or partly deleted, except those edited since. */
 export function selectIncompleteNoteIds({
   query,
-}: Database): SelectQueryBuilder<Tables, 'restore_journal' | 'notes', { id: number }> {
+}: Database): SelectQueryBuilder<Tables, 'recovery_journal' | 'notes', { id: number }> {
   return query
-    .selectFrom('restore_journal')
-    .innerJoin('notes', 'notes.id', 'restore_journal.note_id')
-    .whereRef('notes.modified_at', '=', 'restore_journal.modified_at')
+    .selectFrom('recovery_journal')
+    .innerJoin('notes', 'notes.id', 'recovery_journal.note_id')
+    .whereRef('notes.modified_at', '=', 'recovery_journal.modified_at')
     .select('notes.id')
 }

@@ -25,7 +25,7 @@ export async function planNoteDeletion(
     UNION SELECT asset_id FROM image_items WHERE page_id IN ${pageIds}
     UNION SELECT pdf_asset_id FROM pages WHERE note_id IN ${noteIds} AND background = 'pdf'
   `.execute(query)
-  const journalDeletion = query.deleteFrom('restore_journal').where('note_id', 'in', noteIds)
+  const journalDeletion = query.deleteFrom('recovery_journal').where('note_id', 'in', noteIds)
   return {
     deletedNoteIds,
     bulkChanges: [
@@ -39,7 +39,7 @@ export async function planNoteDeletion(
     // A partly deleted note is as incomplete as a partly restored one, so the next launch deletes it.
     stepStatements: [
       journalDeletion,
-      sql`INSERT INTO restore_journal (note_id, modified_at)
+      sql`INSERT INTO recovery_journal (note_id, modified_at)
         SELECT id, modified_at FROM notes WHERE id IN ${noteIds}`.compile(query),
     ],
     statements: [

@@ -7,9 +7,9 @@ import { deleteNotes } from './deleteNote'
  * Deletes what an unfinished restore added, and partly deleted notes, which share its journal.
  * Keeps notes edited since and notebooks that still have notes.
  */
-export async function rollBackRestore(runtime: Runtime): Promise<void> {
+export async function deleteIncompleteEntities(runtime: Runtime): Promise<void> {
   const { query } = runtime.database
-  if (!(await query.selectFrom('restore_journal').selectAll().limit(1).executeTakeFirst())) return
+  if (!(await query.selectFrom('recovery_journal').selectAll().limit(1).executeTakeFirst())) return
 
   const notes = await selectIncompleteNoteIds(runtime.database).execute()
   await deleteNotes(
@@ -18,9 +18,9 @@ export async function rollBackRestore(runtime: Runtime): Promise<void> {
     [
       query
         .deleteFrom('notebooks')
-        .where('id', 'in', query.selectFrom('restore_journal').select('notebook_id'))
+        .where('id', 'in', query.selectFrom('recovery_journal').select('notebook_id'))
         .where('id', 'not in', query.selectFrom('notes').select('notebook_id')),
-      query.deleteFrom('restore_journal'),
+      query.deleteFrom('recovery_journal'),
     ]
   )
   // A note's assets are inserted before the rows that reference them.

@@ -1,0 +1,7 @@
+export const recoveryTables: readonly string[] = [
+  `CREATE TABLE recovery_journal (
+    notebook_id INTEGER,
+    note_id INTEGER,
+    modified_at INTEGER
+  ) STRICT`,
+]
