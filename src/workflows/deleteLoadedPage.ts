@@ -23,7 +23,7 @@ export async function deleteLoadedPage(session: NoteSession, pageId: number): Pr
   const index = findPageIndex(getPageList(session).store.getState().pages, pageId)
   if (index < 0 || !isSessionOpen(session)) return
   getToolController(session).finishGesture()
-  deletePage(session, index, getInkEditor(session).createIdeaReassignmentCommand(content))
+  deletePage(session, index, getInkEditor(session).createIdeaReassignment(content))
   notices.showNotice({
     tone: 'info',
     message: i18n.t('editor.pages.deleted'),

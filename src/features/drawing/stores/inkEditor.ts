@@ -1,6 +1,8 @@
+import type { QueryTopic } from '@/database/QueryTopic'
 import type { Statement } from '@/database/statements'
 import { commitNoteEdit } from '@/features/notes/api/commitNoteEdit'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
+import type { DependentEdit } from '@/features/pages/commands/splicePages'
 import { getPageList } from '@/features/pages/stores/pageList'
 import type { Command } from '@/history/createHistory'
 import { buildIdeaReassignments } from '@/ink/commands/buildIdeaReassignments'
@@ -33,18 +35,26 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
     return contents.listCachedPages().filter(({ pageId }) => framesByPageId.has(pageId))
   }
 
-  function saveEdits(edits: readonly PageEdit[], prerequisites: readonly Statement[] = []): void {
+  function saveEdits(
+    edits: readonly PageEdit[],
+    prerequisites: readonly Statement[] = [],
+    topics: readonly QueryTopic[] = []
+  ): void {
     const releases = edits.map(({ pageId }) => contents.markUnsaved(pageId))
     commitNoteEdit(runtime, session.noteId, [...prerequisites, ...buildEditStatements(edits)], {
-      topics: edits.some(affectsIdeas) ? ['ideas'] : [],
+      topics: edits.some(affectsIdeas) ? [...new Set<QueryTopic>([...topics, 'ideas'])] : topics,
     })
       .finally(() => releases.forEach((releasePage) => releasePage()))
       .catch(runtime.notices.reportSaveError)
   }
 
-  function applyAndSaveEdits(edits: readonly PageEdit[]): void {
+  function applyAndSaveEdits(
+    edits: readonly PageEdit[],
+    prerequisites?: readonly Statement[],
+    topics?: readonly QueryTopic[]
+  ): void {
     historySteps.emitEvent()
-    saveEdits(edits)
+    saveEdits(edits, prerequisites, topics)
     edits.forEach(contents.applyEdit)
   }
 
@@ -110,7 +120,7 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       transaction.commitEdits()
     },
     /** Moves the markers of `deletedPage` to the cached pages on which their ideas continue, if any do. */
-    createIdeaReassignmentCommand(deletedPage: PageContent): Command | undefined {
+    createIdeaReassignment(deletedPage: PageContent): DependentEdit | undefined {
       const { pageId } = deletedPage
       const edits = mergeEdits(
         buildIdeaReassignments(
@@ -120,8 +130,9 @@ export const getInkEditor = memoizeByScope((session: NoteSession) => {
       )
       if (edits.length === 0) return undefined
       return {
-        applyEdit: () => applyAndSaveEdits(edits),
-        revertEdit: () => applyAndSaveEdits(edits.map(invertEdit)),
+        applyAndSave: (statements, topics) => applyAndSaveEdits(edits, statements, topics),
+        revertAndSave: (statements, topics) =>
+          applyAndSaveEdits(edits.map(invertEdit), statements, topics),
       }
     },
     /** Reports an undo or redo of ink or pictures before it changes anything. */

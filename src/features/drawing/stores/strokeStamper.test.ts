@@ -110,6 +110,7 @@ describe('ideas', () => {
     const [firstPageId, secondPageId] = ink.getPageIds()
     const initialPages = await readStoredPages()
     getPageContents(runtime).forgetPage(secondPageId)
+    const executeBatch = vi.spyOn(runtime.services.sqlDatabase, 'executeBatch')
 
     await deleteLoadedPage(session, firstPageId)
     const remainingPages = await readStoredPages()
@@ -121,6 +122,8 @@ describe('ideas', () => {
     expect(await ink.loadPages()).toEqual(initialPages)
     session.history.redoCommand()
     expect(await readStoredPages()).toEqual(remainingPages)
+    // One batch for each step, so a kill cannot separate the marker from the deletion.
+    expect(executeBatch).toHaveBeenCalledTimes(3)
   })
 
   test('a duplicate adds no marker', async () => {

@@ -1,13 +1,12 @@
 import { DEFAULT_PAGE_SIZE } from '@/features/notes/api/createNote'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
-import type { Command } from '@/history/createHistory'
 import { getWritableWidth } from '@/ink/layout/pageLayout'
 import type { Page, PageBackground } from '@/types/entities'
 import type { Size } from '@/types/geometry'
 import { moveItem } from '@/utils/moveItem'
 import { buildPageMove } from '../api/pageStatements'
 import { findPageIndex, getPageList } from '../stores/pageList'
-import { splicePages } from './splicePages'
+import { splicePages, type DependentEdit } from './splicePages'
 
 type PaperBackground = Exclude<PageBackground, 'pdf'>
 
@@ -31,11 +30,15 @@ export function addPage(
 }
 
 /** A note always has a page, so an empty one replaces the only page. */
-export function deletePage(session: NoteSession, index: number, dependentCommand?: Command): void {
+export function deletePage(
+  session: NoteSession,
+  index: number,
+  dependentEdit?: DependentEdit
+): void {
   const { pages } = getPageList(session).store.getState()
   const insertedPages =
     pages.length === 1 ? [createPaperPage(session, 'grid', DEFAULT_PAGE_SIZE)] : []
-  splicePages(session, { index, removedPages: [pages[index]], insertedPages }, dependentCommand)
+  splicePages(session, { index, removedPages: [pages[index]], insertedPages }, dependentEdit)
 }
 
 export function movePage(session: NoteSession, fromIndex: number, toIndex: number): void {

@@ -2,7 +2,6 @@ import type { QueryTopic } from '@/database/QueryTopic'
 import type { Statement } from '@/database/statements'
 import { commitNoteEdit } from '@/features/notes/api/commitNoteEdit'
 import type { NoteSession } from '@/features/notes/session/createNoteSession'
-import type { Command } from '@/history/createHistory'
 import type { Page } from '@/types/entities'
 import { memoizeByScope } from '@/utils/memoizeByScope'
 import { buildPageDeletion, buildPageRestoration } from '../api/deletedPageStatements'
@@ -16,6 +15,12 @@ export interface PageSplice {
   index: number
   removedPages: readonly Page[]
   insertedPages: readonly Page[]
+}
+
+/** An edit to other pages that shares a splice's batch and undo step. Each method saves the splice's statements with its own. */
+export interface DependentEdit {
+  applyAndSave: NoteSession['saveEdit']
+  revertAndSave: NoteSession['saveEdit']
 }
 
 /** The pages that an undo or redo can restore, by id. */
@@ -57,9 +62,13 @@ function showSplice(
 }
 
 /** Saves and shows a splice whose inserted pages were deleted earlier. */
-function restoreSplice(session: NoteSession, splice: PageSplice): void {
+function restoreSplice(
+  session: NoteSession,
+  splice: PageSplice,
+  saveEdit = session.saveEdit
+): void {
   const restorations = buildPageRestoration(listIds(splice.insertedPages))
-  session.saveEdit(buildSpliceStatements(session.noteId, splice, restorations), SPLICE_TOPICS)
+  saveEdit(buildSpliceStatements(session.noteId, splice, restorations), SPLICE_TOPICS)
   showSplice(session, splice)
 }
 
@@ -67,32 +76,35 @@ function restoreSplice(session: NoteSession, splice: PageSplice): void {
 function executeSavedSplice(
   session: NoteSession,
   splice: PageSplice,
-  dependentCommand?: Command
+  dependentEdit?: DependentEdit
 ): void {
   const { index, removedPages, insertedPages } = splice
   let wasReverted = false
   session.history.executeCommand({
     applyEdit() {
-      if (wasReverted) restoreSplice(session, splice)
+      if (wasReverted) restoreSplice(session, splice, dependentEdit?.applyAndSave)
       else showSplice(session, splice)
-      dependentCommand?.applyEdit()
     },
     revertEdit() {
       wasReverted = true
-      dependentCommand?.revertEdit()
-      restoreSplice(session, { index, removedPages: insertedPages, insertedPages: removedPages })
+      restoreSplice(
+        session,
+        { index, removedPages: insertedPages, insertedPages: removedPages },
+        dependentEdit?.revertAndSave
+      )
     },
   })
 }
 
-/** Applies `splice` at once. Its inserted pages are new. `dependentCommand` shares its undo step. */
+/** Applies `splice` at once. Its inserted pages are new. */
 export function splicePages(
   session: NoteSession,
   splice: PageSplice,
-  dependentCommand?: Command
+  dependentEdit?: DependentEdit
 ): void {
-  session.saveEdit(buildSpliceStatements(session.noteId, splice), SPLICE_TOPICS)
-  executeSavedSplice(session, splice, dependentCommand)
+  const saveEdit = dependentEdit?.applyAndSave ?? session.saveEdit
+  saveEdit(buildSpliceStatements(session.noteId, splice), SPLICE_TOPICS)
+  executeSavedSplice(session, splice, dependentEdit)
 }
 
 /** Applies `splice` only once it is committed, in one batch after `leadingStatements`. Rejects without any change. */
